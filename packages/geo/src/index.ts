@@ -1,0 +1,15 @@
+export * from './angles';
+export * from './formatting/durations';
+export { formatFeetAndInches, formatNumber, padNumber, roundNumber, type Rounding } from './formatting/numbers';
+export * from './formatting/positions';
+export * from './formatting/times';
+export * from './geodesy';
+export * from './input-error';
+export * from './parsing/clock-time';
+export * from './parsing/coordinates/parse-coordinates';
+export * from './parsing/date';
+export * from './parsing/quantities';
+export { addDays, getDayRange, getIsoDate, MONTH_NAMES, roundToMinuteMs } from './time/calendar';
+export * from './time/utc-offset';
+export type * from './types';
+export * from './units';
