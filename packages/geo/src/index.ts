@@ -4,6 +4,9 @@ export { formatFeetAndInches, formatNumber, padNumber, roundNumber, type Roundin
 export * from './formatting/positions';
 export * from './formatting/times';
 export * from './geodesy';
+export * from './gpx/format-gpx';
+export * from './gpx/parse-gpx';
+export type * from './gpx/types';
 export * from './input-error';
 export * from './parsing/clock-time';
 export * from './parsing/coordinates/parse-coordinates';

@@ -43,7 +43,7 @@ export function splitTerms(unsignedText: string): [Term, ...Term[]] {
     ([, numberText = '', unitText = '']) => ({
       value: parseUnsignedNumber(numberText),
       numberText,
-      unitText: unitText.replace(/(?: and)?[ .,-]*$/i, '').trim(),
+      unitText: unitText.replace(/(?: and)?[ .,]*$|(?<=') ?- ?$/i, '').trim(),
     }),
   );
   if (!firstTerm) throw new InputError(NOT_A_NUMBER_MESSAGE);

@@ -1,10 +1,14 @@
 // An angle text is one latitude or longitude without its hemisphere, such as "-0 30" or "50°45.1'".
+import { computeDistanceM } from '../../geodesy';
 import { InputError } from '../../input-error';
 import type { Position } from '../../types';
 
 export const UNCLEAR_POSITION_MESSAGE =
   'It is unclear which numbers are the position. Write it like 50°45.1′N 1°18.4′W.';
 export const MULTIPLE_POSITIONS_MESSAGE = 'That is more than one position. Enter just one.';
+
+/** Two notations of one position differ by up to this distance through rounding. */
+const SAME_POSITION_TOLERANCE_M = 30;
 
 /** Regular expression source for the text between degrees, minutes and seconds. */
 export const COMPONENT_SEPARATOR = `(?: ?[°'":][ -]?|[ -])`;
@@ -38,4 +42,10 @@ export function createPosition(lat: number, lon: number): Position {
   if (Math.abs(lon) > 180) throw new InputError('Longitude cannot be more than 180°.');
   // Adding 0 converts -0 to 0.
   return { lat: lat + 0, lon: lon + 0 };
+}
+
+/** Returns position, provided that otherPositions only repeat it. */
+export function requireSinglePosition(position: Position, otherPositions: readonly Position[]): Position {
+  if (otherPositions.every((other) => computeDistanceM(position, other) <= SAME_POSITION_TOLERANCE_M)) return position;
+  throw new InputError(MULTIPLE_POSITIONS_MESSAGE);
 }

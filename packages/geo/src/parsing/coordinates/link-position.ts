@@ -43,7 +43,7 @@ function readParameters(link: string, names: string): string {
 
 /** Removes the label and prefix of "loc:50,-1(Berth)". In a link, a sole comma is always the separator. */
 function removeLabel(value: string): string {
-  return value.replace(/^loc:|^.*[@|]|\(.*$/g, '').replace(/^([^,]*),(?=[^ ,][^,]*$)/, '$1, ');
+  return value.replace(/^loc:|^.*[@|]|\(.*$/g, '').replace(/^([^,]*)[,~](?=[^ ,][^,]*$)/, '$1, ');
 }
 
 /** Returns the marker of a map link, otherwise its centre, or null when it has no coordinates. */
@@ -56,6 +56,8 @@ export function parseLinkPosition(encodedLink: string): Position | null {
   const hasCenter = !/^geo:0(?:\.0+)?,0(?:\.0+)?\?(?:.*&)?q=/i.test(link);
   const coordinateText = [
     ...dataMarkers,
+    // In Apple's links, ll is the marker and q its label.
+    link.includes('maps.apple.') ? readParameters(link, 'coordinate') || readParameters(link, 'll') : '',
     ...MARKER_PARAMETERS.map((names) => readParameters(link, names)),
     /\/maps\/(?:place|search)\/([^/?@]+)/.exec(link)?.[1] ?? '',
     ...CENTER_PARAMETERS.map((names) => readParameters(link, names)),

@@ -45,6 +45,10 @@ function readMarkedAngle(tokens: readonly Token[], index: number, markerType: To
   return null;
 }
 
+function countFractionDigits(angle: Token): number {
+  return /[.,](\d+)/.exec(angle.text)?.[1]?.length ?? 0;
+}
+
 /** Ranks overlapping candidates: in "12:00 N50 45 W1 18", N can belong to the time or to the latitude. */
 function scoreCandidate({ first, second }: Candidate): number {
   return [
@@ -52,6 +56,7 @@ function scoreCandidate({ first, second }: Candidate): number {
     isAdjacent(second.angle, second.marker),
     first.isPrefixed === second.isPrefixed,
     getNotation(first.angle.text) === getNotation(second.angle.text),
+    countFractionDigits(first.angle) === countFractionDigits(second.angle),
   ].filter(Boolean).length;
 }
 
@@ -130,11 +135,12 @@ function expandCompactNotation([latText, lonText]: TextPair): TextPair {
 
 function parseMarkedAngleDeg(angleText: string, marker: Token): number {
   const angleDeg = parseAngleDeg(angleText);
-  if (marker.text === 'S' || marker.text === 'W') return -Math.abs(angleDeg);
-  if (marker.type === 'hemisphere' && angleDeg < 0) {
-    throw new InputError(`The minus sign contradicts ${marker.text}. Use a sign or a letter, not both.`);
+  if (marker.type === 'label') return angleDeg;
+  const isNegative = marker.text === 'S' || marker.text === 'W';
+  if (angleText.startsWith(isNegative ? '+' : '-')) {
+    throw new InputError(`The sign contradicts ${marker.text}. Use a sign or a letter, not both.`);
   }
-  return angleDeg;
+  return isNegative ? -Math.abs(angleDeg) : angleDeg;
 }
 
 function parseCandidate(tokens: readonly Token[], candidate: Candidate): Position {

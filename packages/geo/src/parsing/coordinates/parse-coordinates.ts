@@ -1,14 +1,11 @@
-import { computeDistanceM } from '../../geodesy';
 import { InputError } from '../../input-error';
 import type { Position } from '../../types';
 import { normalizeText } from '../normalize-text';
-import { MULTIPLE_POSITIONS_MESSAGE } from './angle-text';
+import { requireSinglePosition } from './angle-text';
 import { LINK_PATTERN, parseLinkPosition } from './link-position';
 import { parseTextPosition } from './text-position';
 
 const MAX_TEXT_LENGTH = 2000;
-/** Links to one position differ by up to this distance when they round it differently. */
-const SAME_POSITION_TOLERANCE_M = 20;
 
 /** Finds the one position in typed or pasted text, or in a map link. Links are never fetched. */
 export function parseCoordinates(text: string): Position {
@@ -18,11 +15,7 @@ export function parseCoordinates(text: string): Position {
   if (!links) return parseTextPosition(normalizedText);
 
   const [position, ...otherPositions] = links.flatMap((link) => parseLinkPosition(link) ?? []);
-  if (position) {
-    if (otherPositions.every((other) => computeDistanceM(position, other) <= SAME_POSITION_TOLERANCE_M))
-      return position;
-    throw new InputError(MULTIPLE_POSITIONS_MESSAGE);
-  }
+  if (position) return requireSinglePosition(position, otherPositions);
   const remainingText = normalizedText.replace(LINK_PATTERN, '\n');
   if (/\d/.test(remainingText)) return parseTextPosition(remainingText, true);
   throw new InputError('That link has no coordinates. Open it in your map app and copy the position.');

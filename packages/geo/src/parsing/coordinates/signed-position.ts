@@ -72,3 +72,8 @@ export function parseSignedPosition(text: string, hasOtherText: boolean, isLongi
   const secondDeg = parseAngleDeg(splits[0].secondText);
   return isLongitudeFirst ? createPosition(secondDeg, firstDeg) : createPosition(firstDeg, secondDeg);
 }
+
+/** Returns each pair of decimal degrees that has at least four fraction digits. */
+export function findPrecisePositions(text: string): Position[] {
+  return Array.from(text.matchAll(PRECISE_PAIR_PATTERN), (match) => ({ lat: Number(match[1]), lon: Number(match[3]) }));
+}

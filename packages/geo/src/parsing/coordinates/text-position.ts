@@ -1,15 +1,15 @@
 import { InputError } from '../../input-error';
 import type { Position } from '../../types';
-import { MULTIPLE_POSITIONS_MESSAGE, UNCLEAR_POSITION_MESSAGE } from './angle-text';
+import { MULTIPLE_POSITIONS_MESSAGE, requireSinglePosition, UNCLEAR_POSITION_MESSAGE } from './angle-text';
 import { isLatitudeMarker, parseHemispherePosition, parseLabeledPosition } from './marked-position';
-import { parseSignedPosition } from './signed-position';
+import { findPrecisePositions, parseSignedPosition } from './signed-position';
 import { normalizeMarks, tokenizeCoordinates, type Token } from './tokens';
 
 const QUOTED_NUMBERS_PATTERN = /(?<!\d ?|[a-z])(["'])([+-]?\d[\d\s.,+-]*)\1/gi;
 
-/** True when the first label is the longitude and it precedes every number, as in "lon, lat: -1.3, 50.7". */
+/** True when two consecutive labels put the longitude first, as in "lon, lat: -1.3, 50.7". */
 function isLongitudeFirst(tokens: readonly Token[]): boolean {
-  return tokens.find(({ type }) => type === 'label' || type === 'angle')?.text === 'LON';
+  return tokens.some(({ text }, index) => text === 'LON' && tokens[index + 1]?.text === 'LAT');
 }
 
 function findAngleMarker(tokens: readonly Token[], markerType: Token['type']): Token | undefined {
@@ -41,7 +41,8 @@ export function parseTextPosition(normalizedText: string, hasLink = false): Posi
   const text = normalizeMarks(normalizedText.replace(QUOTED_NUMBERS_PATTERN, '$2'));
   const tokens = tokenizeCoordinates(text);
   let position = parseHemispherePosition(tokens);
-  if (!position && !findAngleMarker(tokens, 'hemisphere')) {
+  if (position) return requireSinglePosition(position, findPrecisePositions(text));
+  if (!findAngleMarker(tokens, 'hemisphere')) {
     if (/(?:^|[^a-z ]|\b(?:lat|long?|lng|latitude|longitude)) ?-[ -]\d/i.test(text)) {
       throw new InputError('The dash could be a minus sign. Put it right before its number, or remove it.');
     }

@@ -33,11 +33,11 @@ function classifyWord(word: string): Pick<Token, 'type' | 'text'> {
   return { type: 'word', text: word };
 }
 
-/** Punctuation between tokens is dropped. */
+/** Punctuation and the word "and" are dropped. */
 export function tokenizeCoordinates(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
     ...(match[1] ? { type: 'angle' as const, text: match[1] } : classifyWord(match[0].toUpperCase())),
     startIndex: match.index,
     endIndex: match.index + match[0].length,
-  }));
+  })).filter((token) => token.text !== 'AND');
 }

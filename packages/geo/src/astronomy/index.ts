@@ -1,0 +1,2 @@
+export * from './moon';
+export * from './sun';
