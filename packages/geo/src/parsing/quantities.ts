@@ -34,7 +34,7 @@ function findUnit(quantity: QuantityDefinition, unitText: string): UnitDefinitio
 /** Parses a simple or compound value ("2 m", "5 ft 11 in", "1h30") into the quantity's stored unit. */
 function parseMagnitude(unsignedText: string, quantity: QuantityDefinition, defaultUnit: string): number {
   const [firstTerm, ...subunitTerms] = splitTerms(unsignedText);
-  if (subunitTerms.length > 0 && /^(?:|to|or)$/i.test(firstTerm.unitText)) {
+  if (subunitTerms.length > 0 && /^$|-$|\b(?:to|or)$/i.test(firstTerm.unitText)) {
     throw new InputError(MULTIPLE_VALUES_MESSAGE);
   }
   let previousTerm = firstTerm;
