@@ -11,4 +11,4 @@ export type { GribField } from './message/field';
 export type { GribParameter } from './message/parameters';
 export { readGribFile, type GribFile } from './read-file';
 export type { GribTaskOptions } from './task';
-export type { GribArea, Lattice } from './types';
+export type { Lattice } from './types';

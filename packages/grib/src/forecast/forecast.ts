@@ -1,7 +1,8 @@
+import type { Position } from '@skipper/geo';
 import { recordProblem, type GribProblem } from '../errors';
 import type { GribFile } from '../read-file';
 import { runTask, type GribTaskOptions, type Task } from '../task';
-import type { Lattice, Position } from '../types';
+import type { Lattice } from '../types';
 import { buildTimelines } from './build-timelines';
 import { createGridCache } from './grid-cache';
 import { LAYER_QUANTITIES, QUANTITIES, type GribLayer, type GribQuantity } from './quantities';

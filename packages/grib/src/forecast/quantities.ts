@@ -1,8 +1,8 @@
+import { KNOTS_PER_SPEED_UNIT } from '@skipper/geo';
 import { computeDirectionsDeg } from '../grid/sample-grid';
 import type { TimelineName } from './build-timelines';
 import type { Components } from './timeline';
 
-const KNOTS_PER_METER_PER_SECOND = 3600 / 1852;
 const HECTOPASCALS_PER_PASCAL = 0.01;
 
 interface QuantityDefinition {
@@ -19,7 +19,7 @@ function defineSpeed(timeline: TimelineName): QuantityDefinition {
   return {
     timeline,
     convertComponents: ([east, north]) =>
-      east!.map((value, index) => Math.hypot(value, north![index]!) * KNOTS_PER_METER_PER_SECOND),
+      east!.map((value, index) => Math.hypot(value, north![index]!) * KNOTS_PER_SPEED_UNIT['m/s']),
   };
 }
 
@@ -30,7 +30,7 @@ function defineDirection(timeline: TimelineName, offsetDeg = 0): QuantityDefinit
 export const QUANTITIES = {
   windSpeedKn: defineSpeed('wind'),
   windFromDeg: defineDirection('wind', 180),
-  gustKn: defineScalar('windGust', KNOTS_PER_METER_PER_SECOND),
+  gustKn: defineScalar('windGust', KNOTS_PER_SPEED_UNIT['m/s']),
   pressureHpa: defineScalar('pressureMsl', HECTOPASCALS_PER_PASCAL),
   waveHeightM: defineScalar('waveHeight'),
   wavePeriodS: defineScalar('wavePeriod'),

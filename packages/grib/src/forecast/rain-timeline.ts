@@ -1,6 +1,6 @@
+import { HOUR_MS } from '@skipper/geo';
 import { interpolateGrid, type GribGrid } from '../grid/sample-grid';
 import type { GribField } from '../message/field';
-import { HOUR_MS } from '../message/time';
 import type { Timeline, TimelineStep } from './timeline';
 
 const SECONDS_PER_HOUR = 3600;

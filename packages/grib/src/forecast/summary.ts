@@ -1,7 +1,7 @@
+import type { Bounds } from '@skipper/geo';
 import { computeGridArea, mergeAreas } from '../grid/area';
 import type { GribField } from '../message/field';
 import type { Task } from '../task';
-import type { GribArea } from '../types';
 import { buildTimelines } from './build-timelines';
 import { LAYER_QUANTITIES, QUANTITIES, type GribLayer } from './quantities';
 import { findSourceName } from './source-names';
@@ -14,7 +14,7 @@ export interface GribSummary {
   /** The earliest model run in the file. */
   readonly referenceTimeMs: number;
   /** Bounding box of all grids. */
-  readonly area: GribArea;
+  readonly area: Bounds;
   /** Distinct valid times of all parameters, ascending. */
   readonly stepTimesMs: readonly number[];
   readonly startTimeMs: number;
@@ -25,7 +25,7 @@ export interface GribSummary {
 
 /** fields must be non-empty and ordered by validTimeMs. */
 export async function summarizeFields(fields: readonly GribField[], task: Task): Promise<GribSummary> {
-  const areas: GribArea[] = [];
+  const areas: Bounds[] = [];
   for (const geometry of new Set(fields.map((field) => field.geometry))) {
     areas.push(computeGridArea(geometry));
     await task.reportWork(WORK_UNITS_PER_AREA, 1);

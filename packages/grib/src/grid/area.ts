@@ -1,13 +1,13 @@
-import type { GribArea } from '../types';
+import { clampNumber, normalizeLongitudeDeg, type Bounds } from '@skipper/geo';
 import { computeAxisIndex, type GridGeometry } from './geometry';
-import { normalizeLon, wrapToPeriod } from './projections';
+import { wrapToPeriod } from './projections';
 
 const SEGMENTS_PER_EDGE = 32;
 
 const roundToMicrodegree = (angleDeg: number): number => Math.round(angleDeg * 1e6) / 1e6 + 0;
 
-function createArea(west: number, widthDeg: number, south: number, north: number): GribArea {
-  const normalizedWest = widthDeg >= 360 ? -180 : normalizeLon(roundToMicrodegree(west));
+function createArea(west: number, widthDeg: number, south: number, north: number): Bounds {
+  const normalizedWest = widthDeg >= 360 ? -180 : normalizeLongitudeDeg(roundToMicrodegree(west));
   return {
     west: roundToMicrodegree(normalizedWest),
     south: roundToMicrodegree(Math.max(south, -90)),
@@ -17,11 +17,11 @@ function createArea(west: number, widthDeg: number, south: number, north: number
 }
 
 /** Returns the bounding box of the grid's perimeter, extended to a pole that the grid contains. */
-export function computeGridArea({ projection, columns, rows }: GridGeometry): GribArea {
+export function computeGridArea({ projection, columns, rows }: GridGeometry): Bounds {
   const lats: number[] = [];
   const lons: number[] = [];
   // A trapezoid wave: 0 to 1 along one edge, 1 along the next, back to 0 along the third.
-  const computeFraction = (edgePosition: number): number => Math.max(0, Math.min(1, edgePosition, 3 - edgePosition));
+  const computeFraction = (edgePosition: number): number => clampNumber(Math.min(edgePosition, 3 - edgePosition), 0, 1);
   for (let index = 0; index <= 4 * SEGMENTS_PER_EDGE; index++) {
     const { lat, lon } = projection.unprojectPoint(
       columns.origin + columns.step * (columns.count - 1) * computeFraction(index / SEGMENTS_PER_EDGE),
@@ -29,7 +29,7 @@ export function computeGridArea({ projection, columns, rows }: GridGeometry): Gr
     );
     const previousLon = lons[index - 1] ?? lon;
     lats.push(lat);
-    lons.push(previousLon + normalizeLon(lon - previousLon));
+    lons.push(previousLon + normalizeLongitudeDeg(lon - previousLon));
   }
   const poleLats = (projection.isSeparable ? [] : [-90, 90]).filter((lat) => {
     const [x, y] = projection.projectPosition(lat, 0);
@@ -41,8 +41,8 @@ export function computeGridArea({ projection, columns, rows }: GridGeometry): Gr
 }
 
 /** Returns the narrowest area that contains both arguments. */
-export function mergeAreas(first: GribArea, second: GribArea): GribArea {
-  const computeWidthDeg = (start: GribArea, other: GribArea): number =>
+export function mergeAreas(first: Bounds, second: Bounds): Bounds {
+  const computeWidthDeg = (start: Bounds, other: Bounds): number =>
     Math.max(start.east - start.west, wrapToPeriod(other.west - start.west, 360) + other.east - other.west);
   const widthFromFirstDeg = computeWidthDeg(first, second);
   const widthFromSecondDeg = computeWidthDeg(second, first);

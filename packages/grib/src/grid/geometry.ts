@@ -1,6 +1,6 @@
+import type { Position } from '@skipper/geo';
 import { createCorruptMessageError, createUnsupportedError, GribError } from '../errors';
 import { GRIB_LIMITS } from '../limits';
-import type { Position } from '../types';
 import { wrapToPeriod, type Projection } from './projections';
 
 const SCANNING = { westward: 0x80, northward: 0x40, columnMajor: 0x20, alternating: 0x10, staggered: 0x0e };

@@ -1,6 +1,6 @@
+import { normalizeLongitudeDeg, type Position } from '@skipper/geo';
 import { geoConicConformalRaw, geoRotation } from 'd3-geo';
 import { createUnsupportedError } from '../errors';
-import type { Position } from '../types';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 const SOUTH_POLE_FLAG = 0x80;
@@ -35,10 +35,6 @@ export interface Projection {
 /** Returns value modulo period, in [0, period). */
 export function wrapToPeriod(value: number, period: number): number {
   return value - period * Math.floor(value / period);
-}
-
-export function normalizeLon(lon: number): number {
-  return wrapToPeriod(lon + 180, 360) - 180;
 }
 
 export const GEOGRAPHIC_PROJECTION: Projection = {
@@ -109,7 +105,10 @@ function createConformalProjection(
     periodX: coneConstant === 0 ? 2 * Math.PI * scaleM : null,
     isSeparable: coneConstant === 0,
     projectPosition: (lat, lon) => {
-      const point = projectRaw(normalizeLon(lon - centralLon) * RADIANS_PER_DEGREE, computeConformalLatRad(lat));
+      const point = projectRaw(
+        normalizeLongitudeDeg(lon - centralLon) * RADIANS_PER_DEGREE,
+        computeConformalLatRad(lat),
+      );
       return [point[0] * scaleM, point[1] * scaleM];
     },
     unprojectPoint: (x, y) => {
@@ -118,7 +117,7 @@ function createConformalProjection(
       const latRad = conformalLatRad + (eccentricity ** 2 / 2) * Math.sin(2 * conformalLatRad);
       return { lat: latRad / RADIANS_PER_DEGREE, lon: centralLon + lonRad / RADIANS_PER_DEGREE };
     },
-    computeGridNorthRad: (_lat, lon) => coneConstant * normalizeLon(lon - centralLon) * RADIANS_PER_DEGREE,
+    computeGridNorthRad: (_lat, lon) => coneConstant * normalizeLongitudeDeg(lon - centralLon) * RADIANS_PER_DEGREE,
   };
 }
 

@@ -1,5 +1,6 @@
+import type { Position } from '@skipper/geo';
 import { getValidRange, type GribParameter } from '../message/parameters';
-import type { Lattice, Position } from '../types';
+import type { Lattice } from '../types';
 import { computeAxisIndex, type GridGeometry } from './geometry';
 import { RADIANS_PER_DEGREE } from './projections';
 

@@ -1,3 +1,4 @@
+import type { Position } from '@skipper/geo';
 import { createUnsupportedError } from '../errors';
 import { createAngularGeometry, createProjectedGeometry, type GridGeometry, type GridLayout } from '../grid/geometry';
 import {
@@ -8,7 +9,6 @@ import {
   EARTH_SHAPES,
   GEOGRAPHIC_PROJECTION,
 } from '../grid/projections';
-import type { Position } from '../types';
 import { readIbmFloat, readSigned, readUnsigned } from './octets';
 
 /** Code table 6. */

@@ -1,3 +1,4 @@
+import type { Position } from '@skipper/geo';
 import { createCorruptMessageError, createUnsupportedError } from '../errors';
 import { createAngularGeometry, createProjectedGeometry, type GridGeometry, type GridLayout } from '../grid/geometry';
 import {
@@ -9,7 +10,6 @@ import {
   GEOGRAPHIC_PROJECTION,
   type EarthShape,
 } from '../grid/projections';
-import type { Position } from '../types';
 import { readIeeeFloat, readScaledValue, readSigned, readUnsigned } from './octets';
 
 /** Code table 3.1. */

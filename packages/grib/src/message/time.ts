@@ -1,7 +1,6 @@
+import { HOUR_MS } from '@skipper/geo';
 import { createCorruptMessageError, GribError } from '../errors';
 import { readUnsigned } from './octets';
-
-export const HOUR_MS = 3_600_000;
 
 const COMMON_UNITS_MS = { 0: 60_000, 1: HOUR_MS, 2: 24 * HOUR_MS, 10: 3 * HOUR_MS, 11: 6 * HOUR_MS, 12: 12 * HOUR_MS };
 const UNITS_MS_BY_EDITION: Record<1 | 2, Partial<Record<number, number>>> = {
