@@ -10,5 +10,6 @@ export { GRIB_LIMITS } from './limits';
 export type { GribField } from './message/field';
 export type { GribParameter } from './message/parameters';
 export { readGribFile, type GribFile } from './read-file';
+export { buildSaildocsRequest, SAILDOCS_OPTIONS, type SaildocsRequest, type SaildocsSelection } from './saildocs';
 export type { GribTaskOptions } from './task';
 export type { Lattice } from './types';

@@ -53,8 +53,13 @@ export async function decompressGzip(bytes: Uint8Array, sink: ArchiveSink, task:
     verifyChecksum(bytes, offset, checksum);
     checksum = 0;
   };
-  await pushChunks(stream, bytes, task);
-  finishStream(stream);
+  try {
+    await pushChunks(stream, bytes, task);
+    finishStream(stream);
+  } catch (error) {
+    // fflate takes padding after the last member for the header of another.
+    if ((error as FlateError).code !== FlateErrorCode.InvalidHeader || checksum === 0) throw error;
+  }
   verifyChecksum(bytes, bytes.length, checksum);
 }
 

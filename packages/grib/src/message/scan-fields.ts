@@ -15,7 +15,12 @@ const WORK_UNITS_PER_MESSAGE = 200;
 
 function isMessageStart(bytes: Uint8Array, offset: number): boolean {
   const edition = bytes[offset + EDITION_OFFSET];
-  return (edition === 1 || edition === 2 || edition === undefined) && hasSignature(bytes, offset, START_MARKER);
+  // Without its edition, a start marker differs from ordinary text only by following a message.
+  const isCandidate =
+    edition === undefined
+      ? hasSignature(bytes, offset - END_MARKER.length, END_MARKER)
+      : edition === 1 || edition === 2;
+  return isCandidate && hasSignature(bytes, offset, START_MARKER);
 }
 
 function sliceMessage(bytes: Uint8Array, offset: number): Uint8Array {

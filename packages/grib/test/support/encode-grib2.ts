@@ -77,6 +77,9 @@ export function encodeGrib2Message(options: Grib2MessageOptions): Buffer {
   const valueCount = hasBitmap ? integers.filter((value) => !Number.isNaN(value)).length : integers.length;
   const { template, parameters, payload } =
     packing === 'simple' ? encodeSimplePacking(integers) : encodeComplexPacking(integers, differencingOrder);
+  // As in NCEP's encoder, the reference value of a constant simple field is not decimally scaled.
+  const storedReferenceValue =
+    template === 0 && payload.length === 0 ? referenceValue / 10 ** digitCount : referenceValue;
   const encodeAngles = (...anglesDeg: number[]) => anglesDeg.flatMap((angleDeg) => encodeInteger(angleDeg * 1e6, 4));
   const hasInterval = intervalStartHour !== undefined;
   const interval = hasInterval
@@ -104,7 +107,7 @@ export function encodeGrib2Message(options: Grib2MessageOptions): Buffer {
     encodeSection(
       5,
       [...encodeInteger(valueCount, 4), 0, template],
-      Buffer.from(Float32Array.of(referenceValue).buffer).swap32(),
+      Buffer.from(Float32Array.of(storedReferenceValue).buffer).swap32(),
       [0, 0, 0, digitCount, ...parameters],
     ),
     hasBitmap

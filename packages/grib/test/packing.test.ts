@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { decodeField, readGribFile } from '../src';
+import { encodeGrib2Message, findSection } from './support/encode-grib2';
+import { computePackingFixtureValue, listFixtures, readFixture } from './support/fixtures';
+
+async function decodeValues(bytes) {
+  const { fields } = await readGribFile(bytes);
+  return (await decodeField(fields[0])).values;
+}
+
+const roundToHundredths = (values) => Array.from(values, (value) => Math.round(value * 100) + 0);
+
+test.each(listFixtures(/^packing-/))('decodes %s, written by ecCodes', async (name) => {
+  const expected = Float32Array.from({ length: 64 * 40 }, (_, index) => computePackingFixtureValue(index) ?? NaN);
+  expect(await decodeValues(readFixture(name))).toEqual(expected);
+});
+
+test('simple and complex packing round-trip any values, with and without missing points', async () => {
+  const integer = fc.integer({ min: -9000, max: 9000 });
+  const createRuns = (value) => fc.array(fc.tuple(value, fc.integer({ min: 1, max: 30 })), { maxLength: 20 });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.oneof(createRuns(integer), createRuns(fc.option(integer, { nil: NaN }))),
+      fc.constantFrom(['simple', 0], ['complex', 0], ['complex', 1], ['complex', 2]),
+      async (runs, [packing, differencingOrder]) => {
+        const expected = [...runs.flatMap(([value, length]) => new Array(length).fill(value)), 1, 2];
+        const message = encodeGrib2Message({
+          parameter: 'windU',
+          packing,
+          differencingOrder,
+          grid: { west: 0, east: (expected.length - 1) / 4, south: 0, north: 0, stepDeg: 0.25 },
+          computeValue: (_position, pointIndex) => expected[pointIndex] / 100,
+        });
+        expect(roundToHundredths(await decodeValues(message))).toEqual(expected);
+      },
+    ),
+    { numRuns: 300 },
+  );
+});
+
+test.each(['simple', 'complex'])('%s packing keeps its state across chunks', async (packing) => {
+  const computeInteger = (pointIndex) => (pointIndex % 1001 === 7 ? NaN : (pointIndex * 7) % 3001);
+  const grid = { west: 0, east: 359, south: -90, north: 90, stepDeg: 1 };
+  const computeValue = (_position, pointIndex) => computeInteger(pointIndex) / 100;
+  const values = await decodeValues(encodeGrib2Message({ parameter: 'windU', packing, grid, computeValue }));
+  expect(roundToHundredths(values).findIndex((value, index) => !Object.is(value, computeInteger(index)))).toBe(-1);
+});
+
+test.each([
+  ['simple', 12.5],
+  ['complex', 12.5],
+  ['simple', NaN],
+  ['complex', NaN],
+])('%s packing decodes a field that is %d everywhere', async (packing, value) => {
+  const values = await decodeValues(encodeGrib2Message({ parameter: 'windU', packing, computeValue: () => value }));
+  expect([...new Set(values)]).toEqual([value]);
+});
+
+test('a data section shorter than its header states is corrupt', async () => {
+  const message = encodeGrib2Message({ parameter: 'windU', packing: 'simple', computeValue: ({ lat }) => lat });
+  findSection(message, 5)[19] += 1;
+  await expect(decodeValues(message)).rejects.toMatchObject({ code: 'corrupt-message' });
+});
+
+test('the JPEG 2000 codec decodes again after a failure', async () => {
+  const message = readFixture('packing-jpeg2000-16.grib2');
+  const expected = await decodeValues(message);
+  const corruptMessage = Buffer.from(message);
+  findSection(corruptMessage, 7).fill(0, 52, 90);
+  await expect(decodeValues(corruptMessage)).rejects.toMatchObject({ code: 'corrupt-message' });
+  expect(await decodeValues(message)).toEqual(expected);
+});
