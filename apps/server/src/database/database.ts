@@ -1,0 +1,63 @@
+import knex, { type Knex } from 'knex';
+import { migrationSource } from '../../migrations';
+import type { ServerDependencies } from '../context';
+import { getErrorCode, StartupError } from '../errors';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** Node's socket errors, and the SQLSTATE classes for connection, rollback, resource and shutdown errors. */
+const TRANSIENT_CODE_PATTERN = /^(ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|(08|40|53|55|57)\w{3})$/;
+/** pg and knex report these conditions without a code. */
+const TRANSIENT_MESSAGE_PATTERN = /Connection terminated|not queryable|timeout expired|Timeout acquiring|read timeout/;
+/** A concurrent request deleted the referenced row (23503) or inserted the same key (23505). */
+const RACE_CODES = ['23503', '23505'];
+
+/** Returns whether the request that caused error can succeed when it is repeated unchanged. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  if (code) return TRANSIENT_CODE_PATTERN.test(code) || RACE_CODES.includes(code);
+  return error instanceof Error && TRANSIENT_MESSAGE_PATTERN.test(error.message);
+}
+
+export function createConnectionError(databaseUrl: string, error: unknown): StartupError {
+  const reason = (error instanceof Error && error.message) || getErrorCode(error);
+  return new StartupError(
+    `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${reason}): start it, or set DATABASE_URL.`,
+  );
+}
+
+/** Connects to DATABASE_URL and applies the pending migrations. */
+export async function openDatabase({
+  serverConfig,
+  logger,
+}: Pick<ServerDependencies, 'serverConfig' | 'logger'>): Promise<Knex> {
+  // knex's own log text can quote a statement's values, so only the event is logged.
+  const logPoolEvent = (): void => logger.warn('database connection failed');
+  const database = knex({
+    client: 'pg',
+    connection: {
+      connectionString: serverConfig.DATABASE_URL,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    },
+    pool: { min: 0, max: serverConfig.DATABASE_POOL_SIZE },
+    acquireConnectionTimeout: 2 * CONNECTION_TIMEOUT_MS,
+    compileSqlOnError: false,
+    log: { warn: logPoolEvent, error: logPoolEvent },
+  });
+  try {
+    await database.raw('SELECT 1').catch((error: unknown) => {
+      throw createConnectionError(serverConfig.DATABASE_URL, error);
+    });
+    // knex's migration lock fails instead of waiting, so processes that start together queue on an advisory lock.
+    await database.transaction(async (transaction) => {
+      await transaction.raw("SELECT pg_advisory_xact_lock(hashtext('skipper-migrations'))");
+      await transaction.migrate.latest({ migrationSource });
+    });
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+}

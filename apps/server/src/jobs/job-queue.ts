@@ -1,0 +1,52 @@
+import { EventEmitter } from 'node:events';
+import { PgBoss, type Queue } from 'pg-boss';
+import type { Logger } from 'pino';
+
+export const PUSH_RETRY_LIMIT = 3;
+
+/** expireInSeconds exceeds the send timeout, and bounds how long a killed process holds a push. */
+const PUSH_QUEUE_OPTIONS = { retryLimit: PUSH_RETRY_LIMIT, retryDelay: 1, retryBackoff: true, expireInSeconds: 12 };
+/** The short policy keeps at most one job queued, so missed occurrences do not accumulate. */
+const SCHEDULED_QUEUE_OPTIONS = { policy: 'short', retryLimit: 0 };
+
+const QUEUE_OPTIONS = {
+  'push-android': PUSH_QUEUE_OPTIONS,
+  'push-ios': PUSH_QUEUE_OPTIONS,
+  // The retries span the three days after which Google Play refunds an unacknowledged purchase.
+  'purchase-acknowledgement': {
+    retryLimit: 90,
+    retryDelay: 1,
+    retryBackoff: true,
+    retryDelayMax: 3600,
+    expireInSeconds: 60,
+  },
+  'stale-check': SCHEDULED_QUEUE_OPTIONS,
+  'purchase-check': SCHEDULED_QUEUE_OPTIONS,
+  expiry: SCHEDULED_QUEUE_OPTIONS,
+  'forecast-ingest': { ...SCHEDULED_QUEUE_OPTIONS, expireInSeconds: 3600 },
+} satisfies Record<string, Omit<Queue, 'name'>>;
+
+export type QueueName = keyof typeof QUEUE_OPTIONS;
+
+export interface JobQueue {
+  readonly boss: PgBoss;
+  /** Emits a queue's name after this process has committed jobs to it. */
+  readonly commitEvents: EventEmitter;
+}
+
+export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+  const boss = new PgBoss({
+    connectionString: databaseUrl,
+    max: 4,
+    superviseIntervalSeconds: 2,
+    monitorIntervalSeconds: 2,
+    cronMonitorIntervalSeconds: 5,
+    maintenanceIntervalSeconds: 60,
+  });
+  boss.on('error', (err) => logger.error({ err }, 'job queue error'));
+  await boss.start();
+  for (const [name, options] of Object.entries(QUEUE_OPTIONS)) {
+    await boss.createQueue(name, { deleteAfterSeconds: 60, ...options });
+  }
+  return { boss, commitEvents: new EventEmitter() };
+}
