@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 import type { Mail, MailSender } from '../src/auth/mail-sender';
 import { createReceiptRejectedError, type PurchaseVerifier } from '../src/premium/purchase-verifier';
 import type { PushMessage, PushSender } from '../src/push/push-sender';
-import type { Clock } from '../src/time';
+import type { Clock } from '../src/clock';
 import { DEVELOPMENT_RECEIPT } from './development-receipt';
 
 export interface FakePushSender extends PushSender {

@@ -1,6 +1,5 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseEnv } from 'node:util';
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
@@ -8,9 +7,10 @@ import { StartupError } from './errors';
 
 export type Environment = Readonly<Record<string, string | undefined>>;
 
-const ENV_FILE_PATH = path.resolve(import.meta.dirname, '../../../.env');
+/** Relative to the working directory, which npm sets to the repository root. */
+const ENV_FILE_PATH = '.env';
 
-/** Returns the non-blank settings of the process environment and, with lower priority, of the root .env file. */
+/** Returns the non-blank settings of the process environment and, with lower priority, of the .env file. */
 export function readEnvironment(): Environment {
   const fileSettings = existsSync(ENV_FILE_PATH) ? parseEnv(readFileSync(ENV_FILE_PATH, 'utf8')) : {};
   const entries = [...Object.entries(fileSettings as Environment), ...Object.entries(process.env)];

@@ -5,7 +5,7 @@ import type { ServerConfig } from './config';
 import type { JobQueue } from './jobs/job-queue';
 import type { PurchaseVerifier } from './premium/purchase-verifier';
 import type { PushSender } from './push/push-sender';
-import type { Clock } from './time';
+import type { Clock } from './clock';
 
 /** What an entry point chooses. */
 export interface ServerDependencies {

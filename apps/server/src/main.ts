@@ -3,7 +3,7 @@ import { createLogger } from './logger';
 import { runEntryPoint, stopOnSignal } from './process';
 import { createProviders, reportMissingProviders } from './providers';
 import { startServer } from './server';
-import { systemClock } from './time';
+import { systemClock } from './clock';
 
 await runEntryPoint(async () => {
   const serverConfig = parseServerConfig(readEnvironment());

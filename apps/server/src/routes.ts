@@ -1,6 +1,7 @@
 import { createAnonymousAccount, getAccount } from './auth/accounts';
 import { deleteAccount } from './auth/delete-account';
 import { requestSignInCode, verifySignInCode } from './auth/sign-in';
+import { queryRows } from './database/query';
 import { registerDevice } from './devices/devices';
 import { ApiError } from './errors';
 import type { RouteHandlers } from './http/router';
@@ -13,12 +14,13 @@ import { getSession, listSessions } from './sessions/views';
 
 export const ROUTE_HANDLERS: RouteHandlers = {
   getHealth: async ({ database }) => {
-    await database.raw('SELECT 1');
+    await queryRows(database, 'SELECT 1');
     return { status: 'ok' };
   },
 
   createAnonymousAccount: (context, { ipAddress }) => createAnonymousAccount(context, ipAddress),
-  requestSignInCode: (context, { caller, body, ipAddress }) => requestSignInCode(context, caller, { ...body, ipAddress }),
+  requestSignInCode: (context, { caller, body, ipAddress }) =>
+    requestSignInCode(context, caller, { ...body, ipAddress }),
   verifySignInCode: async (context, { caller, body }) => {
     const uid = await verifySignInCode(context, caller, body);
     return { ...(await getAccount(context, uid)), token: caller.token };

@@ -1,10 +1,10 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { MINUTE_MS } from '@skipper/geo';
 import { runTransaction, type Caller, type ServerContext, type TransactionContext } from '../context';
 import { queryRow, queryRows } from '../database/query';
 import { ApiError } from '../errors';
 import { consumeRateLimit } from '../http/rate-limits';
 import { copyEntitlements } from '../premium/entitlements';
-import { MINUTE_MS } from '../time';
 import { createUnauthorizedError } from './accounts';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -69,7 +69,9 @@ async function movePhoneToAccount(context: TransactionContext, caller: Caller, e
   }
   const { uid } =
     knownAccount ??
-    (await queryRow<{ uid: string }>(database, 'INSERT INTO accounts (email) VALUES (:email) RETURNING uid', { email }));
+    (await queryRow<{ uid: string }>(database, 'INSERT INTO accounts (email) VALUES (:email) RETURNING uid', {
+      email,
+    }));
   await database('phones').where({ id: caller.phoneId }).update({ uid });
   if (isAnonymous) {
     await copyEntitlements(context, { sourceUid: caller.uid, targetUid: uid });

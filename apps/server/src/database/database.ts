@@ -8,7 +8,8 @@ const CONNECTION_TIMEOUT_MS = 5000;
 /** Node's socket errors, and the SQLSTATE classes for connection, rollback, resource and shutdown errors. */
 const TRANSIENT_CODE_PATTERN = /^(ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|(08|40|53|55|57)\w{3})$/;
 /** pg and knex report these conditions without a code. */
-const TRANSIENT_MESSAGE_PATTERN = /Connection terminated|not queryable|timeout expired|Timeout acquiring|read timeout/;
+const TRANSIENT_MESSAGE_PATTERN =
+  /Connection terminated|not queryable|timeout (expired|exceeded)|Timeout acquiring|(query|read) timeout/;
 /** A concurrent request deleted the referenced row (23503) or inserted the same key (23505). */
 const RACE_CODES = ['23503', '23505'];
 

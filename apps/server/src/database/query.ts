@@ -1,5 +1,8 @@
 import type { Knex } from 'knex';
 
+/** A connection that a failover leaves open but silent is discarded after this time. */
+export const QUERY_TIMEOUT_MS = 10_000;
+
 const statementNameBySql = new Map<string, string>();
 
 /**
@@ -9,7 +12,7 @@ const statementNameBySql = new Map<string, string>();
 export async function queryRows<Row>(database: Knex, sql: string, bindings: Knex.ValueDict = {}): Promise<Row[]> {
   const name = statementNameBySql.get(sql) ?? `skipper_${statementNameBySql.size}`;
   statementNameBySql.set(sql, name);
-  const result: { rows: Row[] } = await database.raw(sql, bindings).options({ name });
+  const result: { rows: Row[] } = await database.raw(sql, bindings).options({ name }).timeout(QUERY_TIMEOUT_MS);
   return result.rows;
 }
 

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@skipper/geo';
 import ipaddr from 'ipaddr.js';
 import type { ServerContext } from '../context';
 import { queryRow } from '../database/query';
 import { ApiError } from '../errors';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
 /**
  * Fixed windows. A limit per address is at least 20 times the matching limit per phone, and is counted after it,

@@ -16,7 +16,11 @@ export type RouteHandlers<Names extends EndpointName = EndpointName> = {
 };
 
 /** Throws invalid_request, naming the first invalid field. */
-export function parseRequestPart<Output>(partName: string, schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
+export function parseRequestPart<Output>(
+  partName: string,
+  schema: v.GenericSchema<unknown, Output>,
+  input: unknown,
+): Output {
   const result = v.safeParse(schema, input, {
     abortEarly: true,
     message: (issue) => (issue.input === undefined ? 'is required' : `must be ${issue.expected ?? 'valid'}`),
@@ -30,7 +34,10 @@ export function parseRequestPart<Output>(partName: string, schema: v.GenericSche
 /** Registers every endpoint: authenticate, validate, call the handler, reply with 200 or 204. */
 export function registerEndpoints(app: FastifyInstance, context: ServerContext, handlers: RouteHandlers): void {
   for (const [name, endpoint] of Object.entries<Endpoint>(ENDPOINTS)) {
-    const handleRequest = handlers[name as EndpointName] as (context: ServerContext, request: object) => Promise<unknown>;
+    const handleRequest = handlers[name as EndpointName] as (
+      context: ServerContext,
+      request: object,
+    ) => Promise<unknown>;
     app.route({
       method: endpoint.method,
       url: endpoint.path,

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { PgBoss, type Queue } from 'pg-boss';
 import type { Logger } from 'pino';
+import { QUERY_TIMEOUT_MS } from '../database/query';
 
 export const PUSH_RETRY_LIMIT = 3;
 
@@ -35,9 +36,10 @@ export interface JobQueue {
 }
 
 export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+  // pg-boss passes these to its pg.Pool.
+  const poolOptions = { connectionString: databaseUrl, max: 4, query_timeout: QUERY_TIMEOUT_MS };
   const boss = new PgBoss({
-    connectionString: databaseUrl,
-    max: 4,
+    ...poolOptions,
     superviseIntervalSeconds: 2,
     monitorIntervalSeconds: 2,
     cronMonitorIntervalSeconds: 5,

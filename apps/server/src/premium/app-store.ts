@@ -93,7 +93,10 @@ async function getSubscriptionStatus(
   };
 }
 
-async function getOneTimeStatus({ verifier, client }: StoreEnvironment, transactionId: string): Promise<PurchaseStatus> {
+async function getOneTimeStatus(
+  { verifier, client }: StoreEnvironment,
+  transactionId: string,
+): Promise<PurchaseStatus> {
   const { signedTransactionInfo = '' } = await client.getTransactionInfo(transactionId);
   const transaction = await verifier.verifyAndDecodeTransaction(signedTransactionInfo);
   return { state: transaction.revocationDate ? 'inactive' : 'active', expiresAtMs: transaction.expiresDate ?? null };

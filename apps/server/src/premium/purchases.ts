@@ -1,10 +1,10 @@
 import type { Entitlement } from '@skipper/api';
+import { DAY_MS, HOUR_MS } from '@skipper/geo';
 import { fromKnex } from 'pg-boss';
 import { runTransaction, type Caller, type ServerContext, type TransactionContext } from '../context';
 import { queryRow, queryRows } from '../database/query';
 import { ApiError, getErrorCode } from '../errors';
 import { consumeRateLimit } from '../http/rate-limits';
-import { DAY_MS, HOUR_MS } from '../time';
 import { getEntitlement, grantEntitlement } from './entitlements';
 import { createReceiptRejectedError, type PurchaseKey, type PurchaseStatus } from './purchase-verifier';
 

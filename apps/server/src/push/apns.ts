@@ -50,7 +50,7 @@ export function createApnsProvider({ baseUrl, token, bundleId, timeoutMs, ca }: 
         collapseId: getPushTag(data),
         rawPayload: { aps: { alert: { title, body }, ...getSoundSettings(message) }, body: data },
       });
-      const [failure] = (await provider.send(notification, deviceToken)).failed;
+      const [failure] = (await provider.send(notification, encodeURIComponent(deviceToken))).failed;
       return failure ? classifyFailure(failure) : { outcome: 'sent' };
     },
     close: () => provider.shutdown(),

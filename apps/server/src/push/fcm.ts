@@ -1,7 +1,7 @@
 import { getPushTag, isAlertType } from '@skipper/api';
+import { MINUTE_MS } from '@skipper/geo';
 import * as v from 'valibot';
 import { createGoogleApiClient, type GoogleApiOptions } from '../google-api';
-import { MINUTE_MS } from '../time';
 import { PUSH_LIFETIME_SECONDS, type PushMessage, type PushProvider } from './push-sender';
 
 const errorBodySchema = v.object({

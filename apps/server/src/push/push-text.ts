@@ -1,7 +1,6 @@
 import type { Device, PushData, PushEndReason } from '@skipper/api';
+import { METERS_PER_LENGTH_UNIT } from '@skipper/geo';
 import type { BoatReport } from '../sessions/session-rows';
-
-const METERS_PER_FOOT = 0.3048;
 
 interface PushTextInput {
   readonly data: PushData;
@@ -24,7 +23,7 @@ export function formatPushBody({ data, vesselName, report, hasCleared, lengthUni
   const boat = vesselName ?? 'The boat';
   const { batteryLevel = null, depthM = null, windSpeedKn = null } = hasCleared || !report ? {} : report;
   const formatLength = (lengthM: number, decimalCount: number): string =>
-    `${(lengthUnit === 'ft' ? lengthM / METERS_PER_FOOT : lengthM).toFixed(decimalCount)} ${lengthUnit}`;
+    `${(lengthM / METERS_PER_LENGTH_UNIT[lengthUnit]).toFixed(decimalCount)} ${lengthUnit}`;
   const [is, has] = hasCleared ? ['was', 'had'] : ['is', 'has'];
 
   switch (data.type) {

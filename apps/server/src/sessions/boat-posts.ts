@@ -50,6 +50,38 @@ function convertShortFormAlarm(post: BoatPost, session: SessionRow): BoatAlarm {
   };
 }
 
+async function savePost(
+  context: ServerContext,
+  caller: Caller,
+  code: string,
+  post: BoatPost,
+): Promise<Pick<SessionRow, 'id' | 'report'>> {
+  const nowMs = context.clock.getTimeMs();
+  const [session] = await queryRows<Pick<SessionRow, 'id' | 'report'>>(
+    context.database,
+    `UPDATE remote_sessions
+     SET state = :state, report = report || :report, alarms = :alarms, updated_at = :now, stale_at = NULL
+     WHERE code = :code AND state <> 'ended'
+       AND (owner_phone_id = :phoneId OR (SELECT uid FROM phones WHERE phones.id = owner_phone_id) = :uid)
+     RETURNING id, report`,
+    {
+      code,
+      uid: caller.uid,
+      phoneId: caller.phoneId,
+      state: post.state,
+      report: JSON.stringify(buildReport(post, nowMs)),
+      alarms: JSON.stringify(post.alarms ?? []),
+      now: new Date(nowMs),
+    },
+  );
+  if (session) return session;
+  const refusedSession = await readSession(context, caller, code);
+  assertOwner(refusedSession);
+  assertOpen(refusedSession);
+  // The caller became an owner between the two statements.
+  return savePost(context, caller, code, post);
+}
+
 export async function recordPost(
   serverContext: ServerContext,
   caller: Caller,
@@ -57,43 +89,16 @@ export async function recordPost(
   post: BoatPost,
 ): Promise<void> {
   if (post.state === 'ended') return endSession(serverContext, caller, code);
-
-  async function savePost(context: ServerContext, alarms: BoatAlarm[]): Promise<void> {
-    const nowMs = context.clock.getTimeMs();
-    const [session] = await queryRows<Pick<SessionRow, 'id' | 'report'>>(
-      context.database,
-      `UPDATE remote_sessions
-       SET state = :state, report = report || :report, alarms = :alarms, updated_at = :now, stale_at = NULL
-       WHERE code = :code AND state <> 'ended'
-         AND (owner_phone_id = :phoneId OR (SELECT uid FROM phones WHERE phones.id = owner_phone_id) = :uid)
-       RETURNING id, report`,
-      {
-        code,
-        uid: caller.uid,
-        phoneId: caller.phoneId,
-        state: post.state,
-        report: JSON.stringify(buildReport(post, nowMs)),
-        alarms: JSON.stringify(alarms),
-        now: new Date(nowMs),
-      },
-    );
-    if (!session) {
-      const refusedSession = await readSession(context, caller, code);
-      assertOwner(refusedSession);
-      assertOpen(refusedSession);
-      // The caller became an owner between the two statements.
-      return savePost(context, alarms);
-    }
-    if (alarms.length > 0) await raiseBoatAlerts(context, session.id, alarms, computeAnchorDistanceM(session.report));
+  if (post.state !== 'alarming' && !post.alarms?.length && !post.alarmId && !post.alarmCause) {
+    // A post with no alarm, by far the most frequent request, is one statement.
+    await savePost(serverContext, caller, code, post);
+    return;
   }
-
-  const { alarms = [] } = post;
-  if (alarms.length > 0) return runTransaction(serverContext, (context) => savePost(context, alarms));
-  if (post.state === 'alarming' || post.alarmId || post.alarmCause) {
-    return runTransaction(serverContext, async (context) =>
-      savePost(context, [convertShortFormAlarm(post, await lockSession(context, caller, code))]),
-    );
-  }
-  // A post with no alarm, by far the most frequent request, is one statement.
-  return savePost(serverContext, []);
+  await runTransaction(serverContext, async (context) => {
+    const alarms = post.alarms?.length
+      ? post.alarms
+      : [convertShortFormAlarm(post, await lockSession(context, caller, code))];
+    const { id, report } = await savePost(context, caller, code, { ...post, alarms });
+    await raiseBoatAlerts(context, id, alarms, computeAnchorDistanceM(report));
+  });
 }

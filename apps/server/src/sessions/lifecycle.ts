@@ -1,12 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { SESSION_CODE_LENGTH, type DevicePlatform, type EndpointRequest, type PushEndReason } from '@skipper/api';
+import { DAY_MS } from '@skipper/geo';
 import { runTransaction, type Caller, type ServerContext, type TransactionContext } from '../context';
 import { queryRows } from '../database/query';
 import { ApiError } from '../errors';
 import { consumeRateLimit } from '../http/rate-limits';
 import { getEntitlement } from '../premium/entitlements';
 import { enqueuePushJobs } from '../push/push-jobs';
-import { DAY_MS } from '../time';
 import { raiseServerAlerts } from './alerts';
 import { assertOwner, lockSession, readSession, type SessionRow } from './session-rows';
 
