@@ -12,7 +12,7 @@ const CHUNK_VALUE_COUNT = WORK_UNITS_PER_SLICE / 2;
 const MAX_BITS_PER_VALUE = 32;
 
 let pngModule: typeof import('./packing/png') | undefined;
-let jpeg2000Module: typeof import('./packing/jpeg2000') | undefined;
+let jpeg2000Module: typeof import('./packing/jpeg2000/decoder') | undefined;
 
 async function createChunkDecoder(data: PackedData, values: Float32Array, task: Task): Promise<ChunkDecoder> {
   switch (data.packing) {
@@ -26,7 +26,7 @@ async function createChunkDecoder(data: PackedData, values: Float32Array, task: 
       pngModule ??= await import('./packing/png');
       return pngModule.createPngDecoder(data, values, task);
     case 'jpeg2000':
-      jpeg2000Module ??= await import('./packing/jpeg2000');
+      jpeg2000Module ??= await import('./packing/jpeg2000/decoder');
       return jpeg2000Module.createJpeg2000Decoder(data, values, task);
   }
 }
@@ -41,7 +41,7 @@ async function unpackValues(data: PackedData, values: Float32Array, task: Task):
       await task.reportWork(index - startIndex, index / values.length);
     }
   } catch (error) {
-    // A read past the payload throws RangeError, and the image codecs throw their own types.
+    // A read past the payload throws RangeError, and the PNG codec throws its own types.
     throw convertToGribError(error, 'corrupt-message', `corrupt ${data.packing} data`);
   }
 }

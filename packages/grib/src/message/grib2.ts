@@ -1,5 +1,5 @@
 import { createCorruptMessageError, createUnsupportedError } from '../errors';
-import { computeScaling, MAX_JPEG2000_BIT_COUNT, type PackedData } from '../packing/packed-data';
+import { computeScaling, type PackedData } from '../packing/packed-data';
 import { getCachedGeometry, type FieldParser, type GeometryCache, type GribField } from './field';
 import { parseGrib2Geometry } from './grib2-grid';
 import { END_MARKER, readIeeeFloat, readScaledValue, readSigned, readUnsigned, sliceSection } from './octets';
@@ -71,9 +71,6 @@ function parsePackedData(location: FieldLocation): PackedData {
     throw createUnsupportedError('packing', UNSUPPORTED_PACKING_NAMES[template] ?? `GRIB 2 template 5.${template}`);
   }
   const bitsPerValue = readUnsigned(representation, 20);
-  if (packing === 'jpeg2000' && bitsPerValue > MAX_JPEG2000_BIT_COUNT) {
-    throw createUnsupportedError('packing', `JPEG 2000 with more than ${MAX_JPEG2000_BIT_COUNT} bits`);
-  }
   // In complex packing bitsPerValue describes only the group references, so a constant field has no groups.
   const isConstant = packing === 'complex' ? readUnsigned(representation, 32, 4) === 0 : bitsPerValue === 0;
   // NCEP's and ECMWF's encoders store a constant field's value without decimal scaling.

@@ -1,9 +1,6 @@
 import { createCorruptMessageError } from '../errors';
 import { END_MARKER } from '../message/octets';
 
-/** The OpenJPEG build clamps deeper samples. */
-export const MAX_JPEG2000_BIT_COUNT = 16;
-
 /** value = offset + factor * packed integer. */
 interface Scaling {
   readonly offset: number;

@@ -11,6 +11,10 @@ export function computePackingFixtureValue(pointIndex: number): number | null {
   return [0, pointIndex % 13 === 0 ? 0.125 : 0, (pointIndex % 256) / 8, noise, 31.875][pointIndex >> 9];
 }
 
+export const computeWideRowValue = (pointIndex: number) => (pointIndex % 1000 === 3 ? null : pointIndex >> 10);
+
+export const computeImageValue = (pointIndex: number) => ((pointIndex % 135) * Math.floor(pointIndex / 135)) >> 7;
+
 export const readFixture = (name: string): Buffer => readFileSync(path.join(FIXTURE_DIRECTORY, name));
 
 export const listFixtures = (pattern: RegExp): string[] =>

@@ -4,9 +4,16 @@ import { execFileSync } from 'node:child_process';
 import { renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { encodeGrib2Message } from './encode-grib2';
-import { computePackingFixtureValue, FIXTURE_DIRECTORY, PACKING_FIXTURE_GRID } from './fixtures';
+import {
+  computeImageValue,
+  computePackingFixtureValue,
+  computeWideRowValue,
+  FIXTURE_DIRECTORY,
+  PACKING_FIXTURE_GRID,
+} from './fixtures';
 import { encodeForecastFile } from './forecast-file';
 
+const ECCODES_MISSING_VALUE = 9999;
 const GRID_COLUMN_COUNT = 5;
 const GRID_ROW_COUNT = 4;
 const FIRST_LAT = 'latitudeOfFirstGridPointInDegrees';
@@ -50,6 +57,7 @@ const PACKINGS = {
   'png-16.grib2': { packingType: 'grid_png', bitsPerValue: 16 },
   'png-24.grib2': { packingType: 'grid_png', bitsPerValue: 24 },
   'jpeg2000-8.grib2': { packingType: 'grid_jpeg', bitsPerValue: 8 },
+  'jpeg2000-24.grib2': { packingType: 'grid_jpeg', bitsPerValue: 24 },
   'jpeg2000-16.grib2': { packingType: 'grid_jpeg', bitsPerValue: 16 },
 };
 
@@ -64,19 +72,28 @@ function writeFixture(name: string, message: Buffer, keys: object, values: numbe
   return filePath;
 }
 
-const packingValues: number[] = [];
-const packingMessage = encodeGrib2Message({
-  parameter: 'windU',
-  packing: 'simple',
-  grid: PACKING_FIXTURE_GRID,
-  computeValue: (_position, pointIndex) => {
-    packingValues.push(computePackingFixtureValue(pointIndex) ?? 9999);
-    return computePackingFixtureValue(pointIndex);
-  },
-});
-for (const [name, keys] of Object.entries(PACKINGS)) {
-  writeFixture(`packing-${name}`, packingMessage, { ...keys, decimalScaleFactor: 0 }, packingValues);
+function writePackingFixture(name: string, keys: object, grid: typeof PACKING_FIXTURE_GRID, computeValue): void {
+  const values: number[] = [];
+  const message = encodeGrib2Message({
+    parameter: 'windU',
+    packing: 'simple',
+    grid,
+    computeValue: (_position, pointIndex) => {
+      values.push(computeValue(pointIndex) ?? ECCODES_MISSING_VALUE);
+      return computeValue(pointIndex);
+    },
+  });
+  writeFixture(name, message, { ...keys, decimalScaleFactor: 0 }, values);
 }
+
+for (const [name, keys] of Object.entries(PACKINGS)) {
+  writePackingFixture(`packing-${name}`, keys, PACKING_FIXTURE_GRID, computePackingFixtureValue);
+}
+const jpeg2000Keys = PACKINGS['jpeg2000-8.grib2'];
+const wideRowGrid = { west: 0, south: 0, east: 70, north: 60, stepDeg: 0.25 };
+const imageGrid = { ...PACKING_FIXTURE_GRID, east: 134, north: 70 };
+writePackingFixture('wide-row-jpeg2000.bin', jpeg2000Keys, wideRowGrid, computeWideRowValue);
+writePackingFixture('image-jpeg2000.grib2', jpeg2000Keys, imageGrid, computeImageValue);
 
 // Each point's value is its index, and U is grid-relative. positions.generated.json holds ecCodes' [lat, lon] of each point.
 const gridMessage = encodeGrib2Message({
