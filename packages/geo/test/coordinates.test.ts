@@ -94,6 +94,7 @@ test.each([
   { text: '50,5 1,25', expected: { lat: 50.5, lon: 1.25 } },
   { text: '50,75,1,5', expected: { lat: 50.75, lon: 1.5 } },
   { text: '50.5,1', expected: { lat: 50.5, lon: 1 } },
+  { text: '-.5, .5', expected: { lat: -0.5, lon: 0.5 } },
   { text: '50,-1', expected: { lat: 50, lon: -1 } },
   { text: '50 30 1 15', expected: { lat: 50.5, lon: 1.25 } },
   { text: '90S 180W', expected: { lat: -90, lon: -180 } },

@@ -66,12 +66,12 @@ function findCandidate(tokens: readonly Token[], markerType: Token['type']): Can
     const second = readMarkedAngle(tokens, tokenIndex + 2, markerType);
     return first && second ? [{ tokenIndex, first, second }] : [];
   });
-  const [best, ...others] = candidates.sort((left, right) => scoreCandidate(right) - scoreCandidate(left));
-  if (!best) return null;
   const tokenIndexes = candidates.map(({ tokenIndex }) => tokenIndex);
   if (Math.max(...tokenIndexes) - Math.min(...tokenIndexes) >= CANDIDATE_TOKEN_COUNT) {
     throw new InputError(MULTIPLE_POSITIONS_MESSAGE);
   }
+  const [best, ...others] = candidates.sort((left, right) => scoreCandidate(right) - scoreCandidate(left));
+  if (!best) return null;
   if (others[0] && scoreCandidate(others[0]) === scoreCandidate(best)) throw new InputError(UNCLEAR_POSITION_MESSAGE);
   return best;
 }

@@ -16,7 +16,9 @@ interface Split {
   readonly secondText: string;
 }
 
-const ANGLE_PATTERN = new RegExp(`^[+-]?\\d{1,3}(?:${COMPONENT_SEPARATOR}\\d\\d?){0,2}(?:[.,]\\d+)?(?: ?[°'"])?$`);
+const ANGLE_PATTERN = new RegExp(
+  `^[+-]?(?:\\d{1,3}|(?=\\.))(?:${COMPONENT_SEPARATOR}\\d\\d?){0,2}(?:[.,]\\d+)?(?: ?[°'"])?$`,
+);
 const NUMERIC_RUN_PATTERN = /[+-]?(?:(?<![a-z])[.,])?\d(?:[\d\s°'":.,;/|+-]*\d)?(?: ?[°'"])?/gi;
 const PRECISE_PAIR_PATTERN = /(?<![\d.+-])([+-]?\d{1,3}\.\d{4,})([\s,;/]{1,3})([+-]?\d{1,3}\.\d{4,})/g;
 
