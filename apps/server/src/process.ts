@@ -1,11 +1,11 @@
-import { StartupError } from './errors';
+import { ProviderError, StartupError } from './errors';
 
-/** Runs an entry point. A StartupError ends the process with status 1 and a message of one line. */
+/** Runs an entry point. A StartupError or ProviderError ends the process with status 1 and a message of one line. */
 export async function runEntryPoint(runMain: () => Promise<void>): Promise<void> {
   try {
     await runMain();
   } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
+    if (!(error instanceof StartupError || error instanceof ProviderError)) throw error;
     console.error(error.message);
     process.exit(1);
   }

@@ -3,7 +3,6 @@ import { deleteAccount } from './auth/delete-account';
 import { requestSignInCode, verifySignInCode } from './auth/sign-in';
 import { queryRows } from './database/query';
 import { registerDevice } from './devices/devices';
-import { ApiError } from './errors';
 import type { RouteHandlers } from './http/router';
 import { activatePremium } from './premium/purchases';
 import { acknowledgeAlert, sendTestAlert } from './sessions/alerts';
@@ -11,6 +10,7 @@ import { recordPost } from './sessions/boat-posts';
 import { createSession, endSession, setRememberReceivers } from './sessions/lifecycle';
 import { joinSession, leaveSession, removeReceiver } from './sessions/receivers';
 import { getSession, listSessions } from './sessions/views';
+import { getPointForecast } from './weather/point-forecast';
 
 export const ROUTE_HANDLERS: RouteHandlers = {
   getHealth: async ({ database }) => {
@@ -46,5 +46,5 @@ export const ROUTE_HANDLERS: RouteHandlers = {
   sendTestAlert: (context, { caller, params }) => sendTestAlert(context, caller, params.code),
   acknowledgeAlert: (context, { caller, params }) => acknowledgeAlert(context, caller, params),
 
-  getWeather: () => Promise.reject(new ApiError('unavailable', 'no forecast run is current')),
+  getWeather: (context, { caller, query }) => getPointForecast(context, caller, query),
 };

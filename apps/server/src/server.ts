@@ -27,10 +27,12 @@ export async function startServer(
   const context = { ...dependencies, database, jobQueue };
   const app = buildApp(context);
   extendApp?.(app, context);
-  await startJobWorkers(context);
+  const shutdown = new AbortController();
+  await startJobWorkers(context, shutdown.signal);
   const stopPushWorkers = startPushWorkers(context);
 
   async function closeResources(): Promise<void> {
+    shutdown.abort();
     await app.close();
     await stopPushWorkers();
     await jobQueue.boss.stop({ timeout: JOB_SHUTDOWN_TIMEOUT_MS });

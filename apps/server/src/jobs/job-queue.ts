@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { QUERY_TIMEOUT_MS } from '../database/query';
 
 export const PUSH_RETRY_LIMIT = 3;
+export const INGEST_TIMEOUT_SECONDS = 3600;
 
 /** expireInSeconds exceeds the send timeout, and bounds how long a killed process holds a push. */
 const PUSH_QUEUE_OPTIONS = { retryLimit: PUSH_RETRY_LIMIT, retryDelay: 1, retryBackoff: true, expireInSeconds: 12 };
@@ -24,7 +25,7 @@ const QUEUE_OPTIONS = {
   'stale-check': SCHEDULED_QUEUE_OPTIONS,
   'purchase-check': SCHEDULED_QUEUE_OPTIONS,
   expiry: SCHEDULED_QUEUE_OPTIONS,
-  'forecast-ingest': { ...SCHEDULED_QUEUE_OPTIONS, expireInSeconds: 3600 },
+  'forecast-ingest': { ...SCHEDULED_QUEUE_OPTIONS, expireInSeconds: INGEST_TIMEOUT_SECONDS },
 } satisfies Record<string, Omit<Queue, 'name'>>;
 
 export type QueueName = keyof typeof QUEUE_OPTIONS;

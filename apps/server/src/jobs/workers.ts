@@ -4,6 +4,7 @@ import { deleteExpiredRateLimits } from '../http/rate-limits';
 import { acknowledgePurchase, checkDuePurchases } from '../premium/purchases';
 import { expireSessions } from '../sessions/lifecycle';
 import { checkStaleSessions } from '../sessions/stale-check';
+import { runIngestProcess } from '../weather/ingest-job';
 import type { QueueName } from './job-queue';
 
 export async function deleteExpiredData(context: ServerContext): Promise<void> {
@@ -12,8 +13,8 @@ export async function deleteExpiredData(context: ServerContext): Promise<void> {
   await deleteExpiredRateLimits(context);
 }
 
-/** Starts the workers and schedules of every queue except the push queues. boss.stop() ends them. */
-export async function startJobWorkers(context: ServerContext): Promise<void> {
+/** Starts every queue's worker and schedule, except the push workers. shutdownSignal interrupts a running ingest. */
+export async function startJobWorkers(context: ServerContext, shutdownSignal: AbortSignal): Promise<void> {
   const { boss } = context.jobQueue;
 
   async function startWorker<Data>(
@@ -43,4 +44,9 @@ export async function startJobWorkers(context: ServerContext): Promise<void> {
   await startWorker<{ purchaseId: string }>('purchase-acknowledgement', 1, ({ purchaseId }) =>
     acknowledgePurchase(context, purchaseId),
   );
+  if (context.serverConfig.forecast) {
+    await boss.send('forecast-ingest');
+    await startWorker('forecast-ingest', 30, () => runIngestProcess(context, shutdownSignal));
+    await boss.schedule('forecast-ingest', '*/10 * * * *');
+  }
 }
