@@ -99,19 +99,20 @@ describe('iOS project', () => {
   });
 });
 
+async function runAutolinking(...commandArguments) {
+  const nodeArguments = [requireModule.resolve('expo/bin/autolinking'), ...commandArguments, '--json'];
+  return JSON.parse((await promisify(execFile)(process.execPath, nodeArguments, { cwd: APP_DIRECTORY })).stdout);
+}
+
+test.concurrent('each native module is installed in one version', async () => {
+  expect((await runAutolinking('verify')).duplicates).toEqual([]);
+});
+
 test.concurrent.each([
   { platform: 'android', expected: true },
   { platform: 'ios', expected: false },
 ])('the Android-only libraries are linked on $platform: $expected', async ({ platform, expected }) => {
-  const commandArguments = [
-    requireModule.resolve('expo/bin/autolinking'),
-    'react-native-config',
-    '--json',
-    '--platform',
-    platform,
-  ];
-  const { stdout } = await promisify(execFile)(process.execPath, commandArguments, { cwd: APP_DIRECTORY });
-  const { dependencies } = JSON.parse(stdout);
+  const { dependencies } = await runAutolinking('react-native-config', '--platform', platform);
   expect(dependencies).toHaveProperty('react-native-sound');
   for (const name of ['background-timer', 'notify-kit', 'volume-manager'])
     expect(`react-native-${name}` in dependencies, name).toBe(expected);
