@@ -1,5 +1,3 @@
-// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- An import cannot load ambient declarations.
-/// <reference path="./container/seek-bzip.d.ts" />
 export { decodeField } from './decode-field';
 export { GribError, type GribErrorCode, type GribProblem } from './errors';
 export { createGribForecast, type GribConditions, type GribForecast, type GribLayerSamples } from './forecast/forecast';

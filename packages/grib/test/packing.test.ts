@@ -1,4 +1,6 @@
+import { deflateSync } from 'node:zlib';
 import fc from 'fast-check';
+import { encode } from 'fast-png';
 import { expect, test } from 'vitest';
 import { decodeField, readGribFile } from '../src';
 import { encodeGrib2Message, findSection } from './support/encode-grib2';
@@ -85,4 +87,23 @@ test('a JPEG 2000 feature outside the supported profile is named', async () => {
   const codestream = findSection(message, 7);
   codestream[codestream.indexOf(Buffer.of(0xff, 0x52)) + 13] = 0;
   await expect(decodeValues(message)).rejects.toMatchObject({ featureName: 'JPEG 2000 with lossy wavelet' });
+});
+
+/** Returns a message of 360 x 181 points whose values are the samples of png. */
+function createPngMessage(png) {
+  const grid = { west: 0, east: 359, south: -90, north: 90, stepDeg: 1 };
+  const header = encodeGrib2Message({ parameter: 'pressureMsl', packing: 'simple', grid, computeValue: () => 0 });
+  findSection(header, 5).fill(41, 10, 11).fill(16, 19, 20);
+  findSection(header, 7).writeUInt32BE(5 + png.length);
+  header.writeUInt32BE(header.length + png.length, 12);
+  return Buffer.concat([header.subarray(0, -4), png, header.subarray(-4)]);
+}
+
+test('decodes a large PNG, and refuses one whose data inflates past its size', async () => {
+  let seed = 1;
+  const data = Uint16Array.from({ length: 360 * 181 }, () => (seed = (seed * 48_271) % 2_147_483_647));
+  const png = Buffer.from(encode({ width: 360, height: 181, depth: 16, channels: 1, data }));
+  expect(await decodeValues(createPngMessage(png))).toEqual(Float32Array.from(data));
+  png.set(deflateSync(Buffer.alloc(20_000_000)), png.indexOf('IDAT') + 4);
+  await expect(decodeValues(createPngMessage(png))).rejects.toThrow(/too long/);
 });

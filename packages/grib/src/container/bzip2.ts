@@ -1,70 +1,99 @@
-import bunzip from '@openpgp/seek-bzip';
-import { createDataView, hasSignature, readBits } from '../bytes';
-import { GribError } from '../errors';
-import { WORK_UNITS_PER_SLICE, type Task } from '../task';
+// The bzip2 libraries decode a whole block per call, which takes seconds on Hermes. This decoder yields within one.
+import { hasSignature } from '../bytes';
+import type { Task } from '../task';
 import type { ArchiveSink } from './archive-sink';
+import { createBzip2Error, decodeBlockSymbols, readStreamBits, type BitStream } from './bzip2-symbols';
 
-const STREAM_HEADER_BIT_COUNT = 32;
+const SIGNATURE = 'BZh';
+const BLOCK_SIZE_UNIT = 100_000;
 const BLOCK_MARKER = 0x314159265359;
 const END_MARKER = 0x177245385090;
-/** A 48-bit marker and a CRC-32. */
-const MARKER_RECORD_BIT_COUNT = 80;
 const OUTPUT_CHUNK_BYTE_COUNT = 65_536;
+/** After this many equal bytes, the next byte counts further repetitions. */
+const RUN_PREFIX_LENGTH = 4;
 
-function createTruncatedError(): GribError {
-  return new GribError('truncated', 'the bzip2 archive is truncated');
-}
+/** CRC-32 with the most significant bit first, unlike gzip's. */
+const CHECKSUM_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
+  let remainder = byte << 24;
+  for (let bit = 0; bit < 8; bit++) remainder = (remainder << 1) ^ (remainder < 0 ? 0x04c11db7 : 0);
+  return remainder;
+});
 
-/** Decodes the block at bitOffset and returns the number of bytes of streamBytes consumed so far. */
-function decodeBlock(streamBytes: Uint8Array, bitOffset: number, sink: ArchiveSink): number {
-  let inputOffset = 0;
-  const input = new bunzip.Stream();
-  input.seek = (byteOffset) => {
-    inputOffset = byteOffset;
-  };
-  input.readByte = () => {
-    const byte = streamBytes[inputOffset++];
-    if (byte === undefined) throw createTruncatedError();
-    return byte;
-  };
-  const chunk = new Uint8Array(OUTPUT_CHUNK_BYTE_COUNT);
-  let chunkLength = 0;
-  function flushChunk(): void {
-    sink.writeChunk(chunk.slice(0, chunkLength));
-    chunkLength = 0;
-  }
-  bunzip.decodeBlock(input, bitOffset, {
-    writeByte: (byte) => {
-      chunk[chunkLength++] = byte;
-      if (chunkLength === OUTPUT_CHUNK_BYTE_COUNT) flushChunk();
-    },
-  });
-  flushChunk();
-  return inputOffset;
-}
-
-/** Blocks are not byte-aligned: the next marker starts 0 to 7 bits before byteOffset. */
-function findMarker(view: DataView, byteOffset: number): { bitOffset: number; isEnd: boolean } {
-  for (let bitOffset = byteOffset * 8 - 7; bitOffset <= byteOffset * 8; bitOffset++) {
-    if (bitOffset + MARKER_RECORD_BIT_COUNT > view.byteLength * 8) throw createTruncatedError();
-    const marker = readBits(view, bitOffset, 24) * 2 ** 24 + readBits(view, bitOffset + 24, 24);
-    if (marker === BLOCK_MARKER || marker === END_MARKER) return { bitOffset, isEnd: marker === END_MARKER };
-  }
-  throw new GribError('corrupt-archive', `no bzip2 block marker at byteOffset=${byteOffset}`);
-}
-
-/** Decodes concatenated streams block by block, yielding after each block. */
-export async function decompressBzip2(bytes: Uint8Array, sink: ArchiveSink, task: Task): Promise<void> {
-  let streamOffset = 0;
-  while (hasSignature(bytes, streamOffset, 'BZh')) {
-    const streamBytes = bytes.subarray(streamOffset);
-    const view = createDataView(streamBytes);
-    let marker = findMarker(view, STREAM_HEADER_BIT_COUNT / 8);
-    while (!marker.isEnd) {
-      const consumedByteCount = decodeBlock(streamBytes, marker.bitOffset, sink);
-      await task.reportWork(WORK_UNITS_PER_SLICE, (streamOffset + consumedByteCount) / bytes.length);
-      marker = findMarker(view, consumedByteCount);
+/** Inverts the Burrows-Wheeler transform: stores in bits 8 and up of each entry the index of its successor. */
+async function linkEntries(entries: Int32Array, byteCounts: Int32Array, task: Task): Promise<void> {
+  let total = 0;
+  const nextIndices = byteCounts.map((count) => (total += count) - count);
+  function linkRange(startIndex: number, endIndex: number): void {
+    for (let index = startIndex; index < endIndex; index++) {
+      entries[nextIndices[entries[index]! & 0xff]!++]! |= index << 8;
     }
-    streamOffset += Math.ceil((marker.bitOffset + MARKER_RECORD_BIT_COUNT) / 8);
+  }
+  for (let index = 0; index < entries.length; index += OUTPUT_CHUNK_BYTE_COUNT) {
+    linkRange(index, Math.min(entries.length, index + OUTPUT_CHUNK_BYTE_COUNT));
+    await task.reportWork(Math.min(entries.length, OUTPUT_CHUNK_BYTE_COUNT) / 2, 0);
+  }
+}
+
+/** Follows the links from firstIndex, expands runs, writes the bytes to sink and returns their checksum. */
+async function writeBlock(entries: Int32Array, firstIndex: number, sink: ArchiveSink, task: Task): Promise<number> {
+  const chunk = new Uint8Array(OUTPUT_CHUNK_BYTE_COUNT + 0xff);
+  let entry = entries[firstIndex]!;
+  let remainingCount = entries.length;
+  let byte = -1;
+  let runLength = 0;
+  let checksum = -1;
+  function fillChunk(): number {
+    let length = 0;
+    for (; remainingCount > 0 && length < OUTPUT_CHUNK_BYTE_COUNT; remainingCount--) {
+      entry = entries[entry >> 8]!;
+      let copyCount = 1;
+      if (runLength === RUN_PREFIX_LENGTH) {
+        copyCount = entry & 0xff;
+        runLength = 0;
+      } else {
+        runLength = (entry & 0xff) === byte ? runLength + 1 : 1;
+        byte = entry & 0xff;
+      }
+      for (; copyCount > 0; copyCount--) {
+        chunk[length++] = byte;
+        checksum = (checksum << 8) ^ CHECKSUM_TABLE[(checksum >>> 24) ^ byte]!;
+      }
+    }
+    return length;
+  }
+  while (remainingCount > 0) {
+    const length = fillChunk();
+    sink.writeChunk(chunk.slice(0, length));
+    await task.reportWork(length, 0);
+  }
+  return ~checksum >>> 0;
+}
+
+async function decompressStream(stream: BitStream, sink: ArchiveSink, task: Task): Promise<void> {
+  const level = (readStreamBits(stream, 32) & 0xff) - '0'.charCodeAt(0);
+  if (level < 1 || level > 9) throw createBzip2Error(`level=${level} is not from 1 to 9`);
+  let buffer: Int32Array | undefined;
+  for (;;) {
+    const marker = readStreamBits(stream, 48);
+    const expectedChecksum = readStreamBits(stream, 32);
+    if (marker === END_MARKER) return;
+    // The highest bit flags the obsolete randomised blocks, and makes the index invalid.
+    const firstIndex = readStreamBits(stream, 25);
+    if (marker !== BLOCK_MARKER) throw createBzip2Error(`no block marker before offset=${stream.offset}`);
+    buffer ??= new Int32Array(level * BLOCK_SIZE_UNIT);
+    const { entries, byteCounts } = await decodeBlockSymbols(stream, buffer, task);
+    if (firstIndex >= entries.length) throw createBzip2Error(`firstIndex=${firstIndex} is outside the block`);
+    await linkEntries(entries, byteCounts, task);
+    const checksum = await writeBlock(entries, firstIndex, sink, task);
+    if (checksum !== expectedChecksum) throw createBzip2Error(`checksum=${checksum}, expected ${expectedChecksum}`);
+  }
+}
+
+/** Decodes concatenated streams, each of which starts at a byte boundary. */
+export async function decompressBzip2(bytes: Uint8Array, sink: ArchiveSink, task: Task): Promise<void> {
+  const stream = { bytes, offset: 0, buffer: 0, bufferedBitCount: 0 };
+  while (hasSignature(bytes, stream.offset, SIGNATURE)) {
+    await decompressStream(stream, sink, task);
+    stream.bufferedBitCount = 0;
   }
 }

@@ -18,6 +18,9 @@ export type TimelineName =
   | 'swellHeight'
   | 'windWaveHeight';
 
+/** NDFD codes its only wave height as that of wind waves. */
+const NDFD_CENTRE = 8;
+
 type PairSampler = (first: GribGrid, second: GribGrid, lattice: Lattice) => Components;
 
 function rotateToEarth({ projection }: GridGeometry, { lats, lons }: Lattice, u: Float32Array, v: Float32Array): void {
@@ -97,7 +100,9 @@ export function buildTimelines(fields: readonly GribField[]): Record<TimelineNam
     ),
     waveHeight: selectLongerTimeline(
       buildSingleTimeline('waveHeight'),
-      buildPairTimeline('windWaveHeight', 'swellHeight', sampleCombinedHeight),
+      getFields('windWaveHeight')[0]?.centre === NDFD_CENTRE
+        ? buildSingleTimeline('windWaveHeight')
+        : buildPairTimeline('windWaveHeight', 'swellHeight', sampleCombinedHeight),
     ),
     windGust: buildSingleTimeline('windGust'),
     pressureMsl: buildSingleTimeline('pressureMsl'),

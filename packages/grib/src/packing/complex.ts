@@ -6,6 +6,7 @@ import { assertPayloadBitCount, type ChunkDecoder, type PackedData } from './pac
 
 const SPATIAL_DIFFERENCING_TEMPLATE = 3;
 const MAX_GROUP_WIDTH = 32;
+const POWERS_OF_TWO = Float64Array.from({ length: MAX_GROUP_WIDTH + 1 }, (_, exponent) => 2 ** exponent);
 
 /** A bit-packed array with one element per group. */
 interface GroupArray {
@@ -112,23 +113,27 @@ function decodeGroups(
     }
     const groupEndIndex = (index + length) | 0;
     const base = (reference + minimumDifference) | 0;
-    if (missingCodeCount === 0 && index >= order && width <= MAX_SINGLE_READ_BIT_COUNT) {
+    // In a group of width 0, the missing codes apply to the reference.
+    const firstMissingCode = POWERS_OF_TWO[width || references.bitCount]! - missingCodeCount;
+    if (width === 0 && reference >= firstMissingCode) {
+      values.fill(NaN, index, groupEndIndex);
+      index = groupEndIndex;
+    } else if (state.usedInitialValueCount === order && width <= MAX_SINGLE_READ_BIT_COUNT) {
       const shift = 31 - width;
+      const codeLimit = width === 0 ? 1 : firstMissingCode | 0;
       for (; index < groupEndIndex; index++, bitOffset = (bitOffset + width) | 0) {
-        // Two shifts, because a single shift by 32 for width 0 would be a shift by 0.
+        // readBits, inlined for Hermes. Two shifts, because one shift by 32 for width 0 would be a shift by 0.
         const code = ((view.getInt32(bitOffset >>> 3) << (bitOffset & 7)) >>> 1) >>> shift;
+        if (code >= codeLimit) {
+          values[index] = NaN;
+          continue;
+        }
         slope = ((slope & slopeMask) + base + code) | 0;
         value = ((value & valueMask) + slope) | 0;
         values[index] = offset + factor * value;
       }
-      continue;
     }
-    // In a group of width 0, the missing codes apply to the reference.
-    const firstMissingCode = 2 ** (width || references.bitCount) - missingCodeCount;
-    if (width === 0 && reference >= firstMissingCode) {
-      values.fill(NaN, index, groupEndIndex);
-      index = groupEndIndex;
-    }
+    // The general form of the loop above, for the initial values and for wide groups.
     for (; index < groupEndIndex; index++, bitOffset = (bitOffset + width) | 0) {
       const code = readBits(view, bitOffset, width);
       if (code >= firstMissingCode) {

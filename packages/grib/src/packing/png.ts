@@ -14,6 +14,8 @@ const HEADER_LENGTH = 33;
 const CHUNK_OVERHEAD_LENGTH = 12;
 /** Four sample bytes, and a filter byte in an image of width 1. */
 const MAX_BYTES_PER_PIXEL = 5;
+/** An image up to this size inflates quickly, and to less than maxDecompressedByteCount whatever it holds. */
+const MAX_DIRECT_BYTE_COUNT = 90_000;
 
 /**
  * Returns the image with only its critical chunks and with uncompressed image data. fast-png inflates in one
@@ -51,7 +53,9 @@ export async function createPngDecoder(data: PackedData, values: Float32Array, t
   if (!hasSignature(payload, 8, '\0\0\0\rIHDR') || pixelCount !== values.length) {
     throw createCorruptMessageError(`the PNG header does not describe ${values.length} pixels`);
   }
-  const image = decode(await inflateImage(payload, pixelCount, task));
+  const image = decode(
+    payload.length > MAX_DIRECT_BYTE_COUNT ? await inflateImage(payload, pixelCount, task) : payload,
+  );
   if (image.channels === 1 && image.depth >= 8) return createScalingDecoder(scaling, image.data, values);
   if (image.depth > 8) throw createCorruptMessageError(`PNG depth=${image.depth} with channels=${image.channels}`);
   // Samples of 1, 2 or 4 bits share bytes, in rows padded to a byte. Samples of 24 or 32 bits span the channels.

@@ -5,20 +5,19 @@ function decodeRange(data: PackedData, values: Float32Array, startIndex: number,
   const { bitsPerValue } = data;
   const { offset, factor } = data.scaling;
   const view = createDataView(data.payload);
-  if (bitsPerValue === 0) {
-    values.fill(offset, startIndex, endIndex);
-  } else if (bitsPerValue > MAX_SINGLE_READ_BIT_COUNT) {
-    for (let index = startIndex; index < endIndex; index++) {
-      values[index] = offset + factor * readBits(view, index * bitsPerValue, bitsPerValue);
-    }
-  } else {
-    // readBits is inlined here and in the other packings' inner loops, because Hermes does not inline calls.
-    const shift = 32 - bitsPerValue;
-    let bitOffset = startIndex * bitsPerValue;
-    for (let index = startIndex; index < endIndex; index++, bitOffset += bitsPerValue) {
-      values[index] = offset + factor * ((view.getInt32(bitOffset >>> 3) << (bitOffset & 7)) >>> shift);
+  let index = startIndex | 0;
+  if (bitsPerValue === 16 || 2 * bitsPerValue <= MAX_SINGLE_READ_BIT_COUNT) {
+    // One read yields two values.
+    const pairBitCount = (2 * bitsPerValue) | 0;
+    const mask = (1 << bitsPerValue) - 1;
+    for (let bitOffset = Math.imul(index, bitsPerValue); index < endIndex - 1; index += 2, bitOffset += pairBitCount) {
+      const pair = view.getInt32(bitOffset >>> 3) >> (32 - pairBitCount - (bitOffset & 7));
+      values[index] = offset + factor * ((pair >> bitsPerValue) & mask);
+      values[index + 1] = offset + factor * (pair & mask);
     }
   }
+  for (; index < endIndex; index++)
+    values[index] = offset + factor * readBits(view, index * bitsPerValue, bitsPerValue);
   return endIndex;
 }
 

@@ -71,8 +71,18 @@ test.each([
   ['gfs-nomads-antimeridian.grb2', { area: { west: 160, east: 190 } }],
   ['xygrib-gfs-biscay.grb2', { sourceName: 'GFS', area: { west: -18.75, east: 0.25 }, layers: ['wind'] }],
   ['ecmwf-ifs-wind-global.grib2', { sourceName: 'ECMWF', area: { west: -180, south: -90, east: 180, north: 90 } }],
+  ['ndfd-waves-mercator.grib2', { layers: ['waves'] }],
   ['saildocs-rtofs-atlantic.grb', { layers: ['current'] }],
   ['hrrr-wind-u-lambert.grib2', { sourceName: 'HRRR', layers: [] }],
 ])('the summary of %s is %j', async (name, expected) => {
   expect((await readSampleFile(name)).summary).toMatchObject(expected);
+});
+
+test('decodes a global GFS-Wave field, whose JPEG 2000 image is one row of 559,633 samples', async () => {
+  const filePath = 'grib/ingest/bucket/gfs.20210604/12/wave/gridded/gfswave.t12z.global.0p25.f003.grib2';
+  const { fields } = await readGribFile(readFileSync(resolveReferencePath(filePath)));
+  const { values } = await decodeField(fields.find(({ parameter }) => parameter === 'waveHeight'));
+  const present = values.filter((value) => !Number.isNaN(value));
+  expect(present).toHaveLength(559_633);
+  expect(present.reduce((left, right) => left + right) / present.length).toBeCloseTo(2.239412, 5);
 });
