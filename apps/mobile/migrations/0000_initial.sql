@@ -1,0 +1,88 @@
+CREATE TABLE `anchor_alarms` (
+	`id` text PRIMARY KEY NOT NULL,
+	`watch_id` text NOT NULL,
+	`title` text NOT NULL,
+	`raised_at_ms` integer NOT NULL,
+	`distance_m` real,
+	FOREIGN KEY (`watch_id`) REFERENCES `anchor_watches`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `anchor_alarms_watch` ON `anchor_alarms` (`watch_id`);--> statement-breakpoint
+CREATE TABLE `anchor_track_chunks` (
+	`watch_id` text NOT NULL,
+	`chunk_index` integer NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`points` text NOT NULL,
+	PRIMARY KEY(`watch_id`, `chunk_index`),
+	FOREIGN KEY (`watch_id`) REFERENCES `anchor_watches`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `anchor_watches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`vessel_id` text,
+	`vessel_name` text,
+	`boat_length_m` real,
+	`bow_height_m` real,
+	`name` text NOT NULL,
+	`notes` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`radius_m` real NOT NULL,
+	`rode_m` real,
+	`depth_m` real,
+	`dropped_at_ms` integer NOT NULL,
+	`armed_at_ms` integer,
+	`ended_at_ms` integer
+);
+--> statement-breakpoint
+CREATE INDEX `anchor_watches_ended_at` ON `anchor_watches` (`ended_at_ms`);--> statement-breakpoint
+CREATE TABLE `mob_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`started_at_ms` integer NOT NULL,
+	`recovered_at_ms` integer,
+	`target_mark_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `mob_marks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`event_id` text NOT NULL,
+	`mark_index` integer NOT NULL,
+	`marked_at_ms` integer NOT NULL,
+	`lat` real,
+	`lon` real,
+	`accuracy_m` real,
+	`fix_offset_ms` integer,
+	`is_awaiting_fix` integer NOT NULL,
+	FOREIGN KEY (`event_id`) REFERENCES `mob_events`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `mob_marks_event` ON `mob_marks` (`event_id`);--> statement-breakpoint
+CREATE TABLE `device_settings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `user_settings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `vessels` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`name` text NOT NULL,
+	`length_m` real,
+	`beam_m` real,
+	`draft_m` real,
+	`air_draft_m` real,
+	`bow_height_m` real,
+	`rode_type` text NOT NULL,
+	`rode_length_m` real,
+	`default_scope` real,
+	`is_active` integer NOT NULL
+);

@@ -1,0 +1,4 @@
+/** Returns "1 alarm" or "3 alarms". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,63 @@
+import { isFixAccurate } from '@skipper/anchor';
+import { HOUR_MS, type Position } from '@skipper/geo';
+import type { LiveFix } from '../location/fix-filter';
+import { computeAgeMs, type Instant } from '../runtime/time';
+
+/** At 6 kn the boat covers 30 m in this time. */
+export const MAXIMUM_MARK_FIX_OFFSET_MS = 10_000;
+/** A tap this long after the previous one is a new emergency, and its mark becomes the target. */
+const NEW_TARGET_INTERVAL_MS = HOUR_MS;
+
+export interface MarkPosition extends Position {
+  readonly accuracyM: number;
+  /** The time of the fix minus the time of the tap: negative for an old fix. */
+  readonly fixOffsetMs: number;
+}
+
+export interface MobMark {
+  readonly id: string;
+  readonly markedAt: Instant;
+  readonly position: MarkPosition | null;
+  /** The tap had no fix, or an old or inaccurate one. */
+  readonly isAwaitingFix: boolean;
+}
+
+export interface MobEvent {
+  readonly id: string;
+  readonly startedAtMs: number;
+  readonly marks: readonly MobMark[];
+  readonly targetMarkId: string;
+}
+
+function createMarkPosition({ lat, lon, accuracyM }: LiveFix, fixOffsetMs: number): MarkPosition {
+  return { lat, lon, accuracyM, fixOffsetMs: Math.round(fixOffsetMs) };
+}
+
+export function getTargetMark(event: MobEvent): MobMark | undefined {
+  return event.marks.find(({ id }) => id === event.targetMarkId);
+}
+
+export function addMark(event: MobEvent | null, tap: { id: string; fix: LiveFix | null; now: Instant }): MobEvent {
+  const { id, fix, now } = tap;
+  const position = fix && createMarkPosition(fix, 0 - computeAgeMs(fix.measuredAt, now));
+  const isAwaitingFix = !position || !isFixAccurate(position) || position.fixOffsetMs < -MAXIMUM_MARK_FIX_OFFSET_MS;
+  const mark = { id, markedAt: now, position, isAwaitingFix };
+  if (!event) return { id, startedAtMs: now.timeMs, marks: [mark], targetMarkId: id };
+  const isNewTarget = event.marks.every(({ markedAt }) => computeAgeMs(markedAt, now) > NEW_TARGET_INTERVAL_MS);
+  return { ...event, marks: [...event.marks, mark], targetMarkId: isNewTarget ? id : event.targetMarkId };
+}
+
+/** Gives fix to each mark that has no position, and adds it as a second mark beside each doubtful position. */
+export function attachFix(event: MobEvent, fix: LiveFix, createId: () => string): MobEvent {
+  const isAccurate = isFixAccurate(fix);
+  const needsFix = (mark: MobMark): boolean => mark.isAwaitingFix && (isAccurate || !mark.position);
+  if (!event.marks.some(needsFix)) return event;
+  const marks = event.marks.flatMap((mark) => {
+    if (!needsFix(mark)) return [mark];
+    const position = createMarkPosition(fix, computeAgeMs(mark.markedAt, fix.measuredAt));
+    if (!mark.position) return [{ ...mark, position, isAwaitingFix: !isAccurate }];
+    const completedMark = { ...mark, isAwaitingFix: false };
+    return [completedMark, { ...completedMark, id: createId(), position }];
+  });
+  return { ...event, marks };
+}

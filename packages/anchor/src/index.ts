@@ -1,0 +1,3 @@
+export * from './drag-detector';
+export * from './drag-rule';
+export * from './scope';
