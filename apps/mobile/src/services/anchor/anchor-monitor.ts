@@ -34,7 +34,6 @@ const DEFAULT_WATCH_VALUES = {
   bowHeightM: null,
   name: '',
   notes: '',
-  radiusM: 50,
   rodeM: null,
   depthM: null,
   armedAtMs: null,
@@ -52,7 +51,7 @@ export interface AnchorMonitor {
   /** Events of an armed watch. `resumed` follows a restart. */
   readonly subscribeToEvents: Subscribe<AnchorEvent>;
   /** Marks the anchor without arming. Has no effect while a watch exists. */
-  dropAnchor(anchor: Position, values?: WatchChanges): void;
+  dropAnchor(anchor: Position, values: WatchChanges & Pick<AnchorWatch, 'radiusM'>): void;
   adjustWatch(changes: WatchChanges): void;
   /** Arms unconditionally; screens arm through AnchorReadiness. */
   armWatch(): void;

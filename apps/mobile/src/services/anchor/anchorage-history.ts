@@ -12,7 +12,7 @@ export interface AnchorageSummary extends AnchorWatch {
   readonly alarmCount: number;
 }
 
-export interface AnchorageDetail extends AnchorWatch {
+export interface Anchorage extends AnchorWatch {
   readonly alarms: readonly (typeof anchorAlarms.$inferSelect)[];
 }
 
@@ -20,14 +20,14 @@ export interface AnchorageHistory {
   /** Most recent first. */
   queryAnchorages(): LiveQuery<AnchorageSummary[]>;
   queryAnchorageCount(): LiveQuery<number>;
-  queryAnchorage(watchId: string): LiveQuery<AnchorageDetail | null>;
+  queryAnchorage(watchId: string): LiveQuery<Anchorage | null>;
   queryTrack(watchId: string): LiveQuery<TrackPoint[]>;
-  updateAnchorage(watchId: string, changes: Partial<Pick<AnchorWatch, 'name' | 'notes'>>): Promise<void>;
+  updateAnchorage(watchId: string, changes: Partial<Pick<AnchorWatch, 'name' | 'notes'>>): void;
   deleteAnchorage(watchId: string): Promise<void>;
 }
 
-export function createAnchorageHistory(dependencies: Pick<CoreServices, 'database' | 'platform'>): AnchorageHistory {
-  const { database, platform } = dependencies;
+export function createAnchorageHistory(dependencies: Pick<CoreServices, 'database' | 'persistence' | 'platform'>): AnchorageHistory {
+  const { database, persistence, platform } = dependencies;
   const isEnded = isNotNull(anchorWatches.endedAtMs);
   return {
     queryAnchorages: () =>
@@ -62,8 +62,8 @@ export function createAnchorageHistory(dependencies: Pick<CoreServices, 'databas
         const stride = Math.ceil(chunks.length / PLOTTED_CHUNK_COUNT);
         return chunks.flatMap((chunk) => decodeTrack(chunk.points).filter((_, index) => index % stride === 0));
       }),
-    async updateAnchorage(watchId, changes) {
-      await database.runTransaction((orm) =>
+    updateAnchorage(watchId, changes) {
+      persistence.saveState(`anchorage:${watchId}`, 'anchorage notes', (orm) =>
         orm
           .update(anchorWatches)
           .set({ ...changes, updatedAtMs: platform.clock.getTimeMs() })

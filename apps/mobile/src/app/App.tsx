@@ -1,0 +1,34 @@
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ServicesContext } from '../hooks/use-services';
+import { VisibilityContext } from '../hooks/use-store';
+import type { Services } from '../services/create-services';
+import { createTheme } from '../ui/theme/theme';
+import { AppShell } from './AppShell';
+import { DisplayProvider } from './DisplayProvider';
+
+// Until the theme is known the screen stays black, which cannot spoil night vision.
+const ROOT_STYLE = { flex: 1, backgroundColor: createTheme('night', 1).colors.background };
+
+export function App({ services }: { services: Services }): ReactNode {
+  const { device } = services.platform;
+  const isForeground = useSyncExternalStore(device.subscribeToForeground, device.isForeground);
+  const [readyServices, setReadyServices] = useState<Services | null>(null);
+  useEffect(() => void services.ready.then(() => setReadyServices(services)), [services]);
+  return (
+    <GestureHandlerRootView style={ROOT_STYLE}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {readyServices === services && (
+          <ServicesContext value={services}>
+            <VisibilityContext value={isForeground}>
+              <DisplayProvider>
+                <AppShell />
+              </DisplayProvider>
+            </VisibilityContext>
+          </ServicesContext>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

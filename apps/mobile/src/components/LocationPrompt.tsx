@@ -1,0 +1,28 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactNode } from 'react';
+import { useServices } from '../hooks/use-services';
+import { useStore } from '../hooks/use-store';
+import { Banner } from '../ui/feedback/Banner';
+
+/** Returns a function that asks for the location permission or, after a refusal, opens the system's settings. */
+export function useLocationRequest(): () => void {
+  const { lifecycle, permissions, platform } = useServices();
+  return () =>
+    lifecycle.runTask('requestLocation', () =>
+      permissions.store.getState().location === 'denied'
+        ? platform.device.openSettings('app')
+        : permissions.requestPermission('location'),
+    );
+}
+
+/** Gives the reason for the location permission before the system asks. Renders nothing once it is granted. */
+export function LocationPrompt({ reason }: { reason: string }): ReactNode {
+  const status = useStore(useServices().permissions.store, (statuses) => statuses.location);
+  const onPress = useLocationRequest();
+  if (status === 'granted') return null;
+  return status === 'denied' ? (
+    <Banner tone="warning" title="Location is not allowed" message={reason} action={{ label: 'Open Settings', onPress }} />
+  ) : (
+    <Banner icon={LocateFixed} title="Your position" message={reason} action={{ label: 'Allow location', onPress }} />
+  );
+}

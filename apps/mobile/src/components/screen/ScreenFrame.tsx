@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
+import { SafeArea } from './SafeArea';
+import { SafetyBanners } from './SafetyBanners';
+import { StatusChips } from './StatusChips';
+
+interface ScreenFrameProps {
+  readonly header: ReactNode;
+  readonly hasStatusChips?: boolean;
+  /** For the screen that a ringing alarm must not cover. */
+  readonly showsRingingAlarms?: boolean;
+  readonly children: ReactNode;
+}
+
+export function ScreenFrame({ header, hasStatusChips = true, showsRingingAlarms, children }: ScreenFrameProps): ReactNode {
+  return (
+    <SafeArea>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {header}
+        <FontScaleLimit maximum={1.3}>
+          <ScrollView keyboardShouldPersistTaps="always" style={{ flexGrow: 0, flexShrink: 0, maxHeight: '30%' }}>
+            <SafetyBanners showsRingingAlarms={showsRingingAlarms} />
+            {hasStatusChips && <StatusChips />}
+          </ScrollView>
+        </FontScaleLimit>
+        {children}
+      </KeyboardAvoidingView>
+    </SafeArea>
+  );
+}

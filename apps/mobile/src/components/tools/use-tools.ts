@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+import type { ToolDescriptor } from './tool-descriptor';
+
+export interface Tools {
+  readonly tools: readonly ToolDescriptor[];
+  /** Also works above the navigator. Ignores an unknown id. */
+  openTool(toolId: string): void;
+}
+
+export const ToolsContext = createContext<Tools | null>(null);
+
+export function useTools(): Tools {
+  const tools = useContext(ToolsContext);
+  if (!tools) throw new Error('useTools requires a ToolsContext provider');
+  return tools;
+}

@@ -1,0 +1,110 @@
+import { formatClockTime } from '@skipper/geo';
+import Anchor from 'lucide-react-native/icons/anchor';
+import Check from 'lucide-react-native/icons/check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useEffect, useState, type ReactNode } from 'react';
+import { MapScreen } from '../../components/screen/MapScreen';
+import { useAction } from '../../hooks/use-action';
+import { useDiscardGuard } from '../../hooks/use-discard-guard';
+import { useAppNavigation, useRouteParams } from '../../hooks/use-navigation';
+import { useServices } from '../../hooks/use-services';
+import { useTimeZone } from '../../hooks/use-time';
+import { Button } from '../../ui/controls/Button';
+import { useConfirmation } from '../../ui/feedback/confirmation';
+import type { AnchorPlotData } from '../../ui/map/AnchorPlot';
+import { AnchorMap } from './AnchorMap';
+import { findSwingRadiusM, useAnchorStatus } from './use-anchor-status';
+import { useWatchActions } from './use-watch-actions';
+import { useWatchForm, type WatchForm } from './use-watch-form';
+import { WatchFormPanel } from './WatchFormPanel';
+import { WatchPanel } from './WatchPanel';
+
+const SHEET_HEIGHT_DP = 272;
+const END_CONFIRMATION = { title: 'End the anchor watch?', message: 'The alarm stops. The anchorage is saved in your history.' };
+const CLEAR_CONFIRMATION = { title: 'Clear the anchor mark?', message: 'Its position is not kept.' };
+
+function previewForm(plotData: AnchorPlotData, { fields, values }: WatchForm): AnchorPlotData {
+  const anchor = fields.anchor.value ?? plotData.anchor;
+  return { ...plotData, anchor, radiusM: values.radiusM, swingRadiusM: findSwingRadiusM(values) };
+}
+
+export function AnchorAlarmScreen(): ReactNode {
+  const { anchor, anchorReadiness, lifecycle } = useServices();
+  const navigation = useAppNavigation();
+  const preset = useRouteParams<'AnchorAlarm'>()?.preset;
+  const timeZone = useTimeZone();
+  const requestConfirmation = useConfirmation();
+  const { runAction, isRunning, errorMessage } = useAction();
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const status = useAnchorStatus();
+  const { watch, isArmed, plotData } = status;
+  const form = useWatchForm(watch, preset);
+  const actions = useWatchActions(status, form);
+  const isEditing = !isArmed || isAdjusting || preset !== undefined;
+  useDiscardGuard(isArmed && (preset !== undefined || Object.values(form.fields).some((field) => field.isEdited)));
+  useEffect(() => lifecycle.runTask('checkReadiness', anchorReadiness.checkReadiness), [anchorReadiness, lifecycle]);
+
+  function closeForm(): void {
+    for (const field of Object.values({ ...form.fields, ...form.offsetFields })) field.resetField();
+    navigation.setParams({ preset: undefined });
+    setIsAdjusting(false);
+  }
+
+  function confirmEnd(): void {
+    requestConfirmation({
+      ...(isArmed ? END_CONFIRMATION : CLEAR_CONFIRMATION),
+      onConfirm() {
+        anchor.endWatch();
+        closeForm();
+      },
+    });
+  }
+
+  function renderFooter(): ReactNode {
+    const primaryProps = { variant: 'primary', isFlexible: true } as const;
+    if (!watch) {
+      const label = isRunning ? 'Waiting for GPS…' : 'Drop anchor here';
+      return <Button {...primaryProps} icon={Anchor} label={label} onPress={() => runAction(actions.dropAnchor)} />;
+    }
+    if (!isEditing) {
+      return (
+        <>
+          <Button icon={SlidersHorizontal} label="Adjust" isFlexible onPress={() => setIsAdjusting(true)} />
+          <Button label="End watch" isFlexible onPress={confirmEnd} />
+        </>
+      );
+    }
+    const submitForm = (): void => runAction(() => (isArmed ? actions.saveChanges() : actions.armWatch()).then(closeForm));
+    return (
+      <>
+        <Button label={isArmed ? 'Cancel' : 'Clear'} size="primary" onPress={isArmed ? closeForm : confirmEnd} />
+        <Button {...primaryProps} icon={isArmed ? Check : ShieldCheck} label={isArmed ? 'Save' : 'Arm'} onPress={submitForm} />
+      </>
+    );
+  }
+
+  const armedText = watch?.armedAtMs && `Armed ${formatClockTime(watch.armedAtMs, timeZone)}`;
+  return (
+    <MapScreen
+      title="Anchor Alarm"
+      subtitle={[watch?.name, armedText].filter(Boolean).join(' · ')}
+      sheetHeightDp={SHEET_HEIGHT_DP}
+      contentKey={isEditing ? 'form' : 'watch'}
+      errorMessage={isEditing ? errorMessage : null}
+      footer={renderFooter()}
+      map={
+        <AnchorMap
+          data={plotData && isEditing ? previewForm(plotData, form) : plotData}
+          onAnchorMove={isEditing ? form.fields.anchor.setValue : undefined}
+        />
+      }
+    >
+      {watch && !isEditing ? (
+        <WatchPanel status={status} watch={watch} />
+      ) : (
+        <WatchFormPanel status={status} form={form} onApplyOffset={() => runAction(actions.applyOffset)} />
+      )}
+    </MapScreen>
+  );
+}

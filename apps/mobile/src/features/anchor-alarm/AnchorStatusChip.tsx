@@ -1,0 +1,15 @@
+import Anchor from 'lucide-react-native/icons/anchor';
+import type { ReactNode } from 'react';
+import { ChipButton } from '../../ui/controls/Chip';
+import { useUnits } from '../../ui/units';
+import { useAnchorStatus } from './use-anchor-status';
+
+export function AnchorStatusChip({ onPress }: { onPress: () => void }): ReactNode {
+  const { watch, isArmed, hasCurrentFix, distanceM, chip, issues } = useAnchorStatus();
+  const units = useUnits();
+  if (!watch) return null;
+  const issueTitle = isArmed && issues[0]?.title;
+  const text = [chip.text, issueTitle || (isArmed && hasCurrentFix && units.formatRange(distanceM).text)];
+  const tone = issueTitle && chip.tone === 'ok' ? 'warning' : chip.tone;
+  return <ChipButton icon={Anchor} tone={tone} text={text.filter(Boolean).join(' · ')} onPress={onPress} />;
+}

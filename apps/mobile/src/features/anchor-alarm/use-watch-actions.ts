@@ -1,0 +1,52 @@
+import { computeDestination, InputError, SECOND_MS, type Position } from '@skipper/geo';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../hooks/use-services';
+import { waitForAccurateFix } from '../../services/location/wait-for-fix';
+import { readFieldValues } from '../../ui/fields/use-field';
+import type { AnchorStatus } from './use-anchor-status';
+import type { WatchForm } from './use-watch-form';
+
+const FIX_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** Each action throws InputError with what the skipper must do. */
+interface WatchActions {
+  dropAnchor(): Promise<void>;
+  applyOffset(): Promise<void>;
+  saveChanges(): Promise<void>;
+  armWatch(): Promise<void>;
+}
+
+export function useWatchActions({ watch, isArmed }: AnchorStatus, form: WatchForm): WatchActions {
+  const services = useServices();
+  const { anchor, anchorReadiness } = services;
+  const changes = { ...form.values, ...form.fields.anchor.value };
+
+  // Until the watch is armed each edit is stored at once, so leaving the screen loses nothing.
+  const storeDraft = useEffectEvent(() => !isArmed && anchor.adjustWatch(changes));
+  const changesKey = JSON.stringify(changes);
+  useEffect(() => void storeDraft(), [changesKey]);
+
+  function setAnchor(position: Position): void {
+    if (watch) form.fields.anchor.setValue(position);
+    else anchor.dropAnchor(position, form.values);
+  }
+
+  async function saveChanges(): Promise<void> {
+    readFieldValues(form.fields);
+    anchor.adjustWatch(changes);
+  }
+
+  return {
+    saveChanges,
+    dropAnchor: async () => setAnchor(await waitForAccurateFix(services, FIX_TIMEOUT_MS)),
+    async applyOffset() {
+      const { bearingDeg, distanceM } = readFieldValues(form.offsetFields);
+      setAnchor(computeDestination(await waitForAccurateFix(services, FIX_TIMEOUT_MS), bearingDeg ?? 0, distanceM ?? 0));
+    },
+    async armWatch() {
+      await saveChanges();
+      if (await anchorReadiness.requestArming()) return;
+      throw new InputError(`Cannot arm: ${anchorReadiness.store.getState()[0]?.title.toLowerCase()}.`);
+    },
+  };
+}

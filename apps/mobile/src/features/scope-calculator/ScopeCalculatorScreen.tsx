@@ -1,0 +1,114 @@
+import { computeBaseRadiusM, computeRodeM, computeSwingRadiusM } from '@skipper/anchor';
+import { InputError, METERS_PER_LENGTH_UNIT, roundNumber } from '@skipper/geo';
+import Anchor from 'lucide-react-native/icons/anchor';
+import type { ReactNode } from 'react';
+import { createBoatFormat } from '../../components/fields/boat-formats';
+import { Screen } from '../../components/screen/Screen';
+import { createQuantity, formatCompactNumber, type FormattedQuantity } from '../../format/unit-formatter';
+import { useAction } from '../../hooks/use-action';
+import { useActiveVessel } from '../../hooks/use-active-vessel';
+import { useAppNavigation } from '../../hooks/use-navigation';
+import { Button } from '../../ui/controls/Button';
+import { Banner } from '../../ui/feedback/Banner';
+import { createLengthFormat, SCOPE_RATIO_FORMAT } from '../../ui/fields/number-formats';
+import { NumberField } from '../../ui/fields/NumberField';
+import { getCompleteValues, useField } from '../../ui/fields/use-field';
+import { Card } from '../../ui/layout/Card';
+import { Row } from '../../ui/layout/Stack';
+import { Readout } from '../../ui/text/Readout';
+import { Caption } from '../../ui/text/Text';
+import { useUnits } from '../../ui/units';
+import { ScopeDiagram } from './ScopeDiagram';
+
+const DEFAULT_SCOPE_RATIO = 5;
+const DEFAULT_BOW_HEIGHT_M = 1;
+const FIELD_NAMES = { depthM: 'depth', tideRiseM: 'tide rise', bowHeightM: 'bow height', scopeRatio: 'scope ratio' };
+
+export function ScopeCalculatorScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const vessel = useActiveVessel();
+  const { runAction, errorMessage } = useAction();
+  const fields = {
+    depthM: useField(createBoatFormat(units, 'depth')),
+    tideRiseM: useField(createLengthFormat(units, { maximumM: 20, step: 'medium' }), { defaultValue: 0 }),
+    bowHeightM: useField(createBoatFormat(units, 'bowHeight'), { defaultValue: vessel?.bowHeightM ?? DEFAULT_BOW_HEIGHT_M }),
+    scopeRatio: useField(SCOPE_RATIO_FORMAT, { defaultValue: vessel?.defaultScope ?? DEFAULT_SCOPE_RATIO }),
+  };
+  const { values, missingName } = getCompleteValues(fields);
+  const missingText = missingName && `Enter the ${FIELD_NAMES[missingName]}.`;
+  const result = values && { ...values, rodeM: computeRodeM(values), boatLengthM: vessel?.lengthM ?? 0 };
+  const carriedRodeM = vessel?.rodeLengthM ?? Infinity;
+  const shortfallM = result ? roundNumber(Math.max(0, result.rodeM - carriedRodeM), 3) : 0;
+
+  function formatRode(lengthM: number | null): FormattedQuantity {
+    const unit = units.preferences.length;
+    return createQuantity(lengthM === null ? null : formatCompactNumber(lengthM / METERS_PER_LENGTH_UNIT[unit], 1, 'up'), unit);
+  }
+
+  async function openAlarm(): Promise<void> {
+    if (!result) throw new InputError(missingText ?? '');
+    const { depthM, bowHeightM, boatLengthM } = result;
+    const rodeM = Math.min(result.rodeM, carriedRodeM);
+    const preset = { rodeM, depthM, bowHeightM, radiusM: computeBaseRadiusM({ rodeM, boatLengthM }) };
+    navigation.navigate('AnchorAlarm', { preset });
+  }
+
+  function renderSummary({ isCompact }: { isCompact: boolean }): ReactNode {
+    const heights = [values?.depthM, values?.tideRiseM, values?.bowHeightM].map((value) => units.formatLength(value).value);
+    const swingRadius = units.formatLength(result && computeSwingRadiusM(result));
+    return (
+      <>
+        <Card isInstrument style={{ gap: 0 }}>
+          <Row justify="space-between" align="flex-end">
+            <Readout
+              label="Rode needed"
+              size={isCompact ? 'medium' : 'large'}
+              widthShare={0.64}
+              quantity={formatRode(result && result.rodeM)}
+            />
+            <Readout label="Swing radius" size="small" color="accent" align="right" widthShare={0.34} quantity={swingRadius} />
+          </Row>
+          <Caption>
+            {result ? `${result.scopeRatio} × (${heights.join(' + ')}) = ${units.formatLength(result.rodeM, { rounding: 'up' }).text}` : missingText}
+          </Caption>
+          {!isCompact && shortfallM === 0 && <ScopeDiagram depthM={fields.depthM.value} tideRiseM={fields.tideRiseM.value} />}
+        </Card>
+        {shortfallM > 0 && (
+          <Banner
+            tone="warning"
+            title={`${formatRode(shortfallM).text} more than you carry`}
+            message={`${vessel?.name} has ${units.formatRange(carriedRodeM).text}. Find shallower water, or accept less scope.`}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title="Scope Calculator"
+      subtitle={vessel?.lengthM ? `${vessel.name} · ${units.formatDimension(vessel.lengthM)} · ${vessel.rodeType}` : undefined}
+      renderSummary={renderSummary}
+      errorMessage={result ? null : errorMessage}
+      footer={<Button variant="primary" icon={Anchor} label="Use in alarm" isFlexible onPress={() => runAction(openAlarm)} />}
+    >
+      <NumberField label="Depth" hint="Now, from waterline" field={fields.depthM} />
+      <NumberField label="Tide rise" hint="Still to come" field={fields.tideRiseM} />
+      <NumberField
+        label="Bow height"
+        hint={vessel?.bowHeightM && !fields.bowHeightM.isEdited ? `From ${vessel.name}` : 'Water to roller'}
+        field={fields.bowHeightM}
+      />
+      <NumberField
+        label="Scope ratio"
+        hint={vessel?.defaultScope && !fields.scopeRatio.isEdited ? `From ${vessel.name}` : 'Rode to height'}
+        field={fields.scopeRatio}
+      />
+      {vessel?.draftM ? (
+        <Caption>{`If your sounder reads below the keel, add the draft of ${units.formatDimension(vessel.draftM)}.`}</Caption>
+      ) : null}
+      {!vessel?.lengthM && <Caption>The swing radius leaves out your boat’s length, which is not set.</Caption>}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { useContext, useEffect } from 'react';
+import { useServices } from './use-services';
+import { VisibilityContext } from './use-store';
+
+/** Keeps the display on while the calling screen is visible. */
+export function useScreenAwake(): void {
+  const { lifecycle, platform } = useServices();
+  const isVisible = useContext(VisibilityContext);
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    lifecycle.runTask('setScreenAwake', () => platform.device.setScreenAwake(true));
+    return () => lifecycle.runTask('setScreenAwake', () => platform.device.setScreenAwake(false));
+  }, [isVisible, lifecycle, platform]);
+}
