@@ -23,7 +23,7 @@ function ThemeSetting(): ReactNode {
   const schemeName = useStore(colorScheme);
   return (
     <Section title="Theme">
-      <Choice
+      <Choice<(typeof THEME_OPTIONS)[number]['value']>
         label="Theme"
         isLabelHidden
         options={THEME_OPTIONS}

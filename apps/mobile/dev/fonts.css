@@ -1,0 +1,15 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 500;
+  src: url('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600;
+  src: url('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 700;
+  src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+}
