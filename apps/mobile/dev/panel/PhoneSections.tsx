@@ -29,8 +29,8 @@ export function PhoneSection({ phone }: PanelProps): ReactNode {
     <Slider
       label={label}
       range={[minimum, minimum + 1, 0.01]}
-      value={state[key]}
-      valueText={`${Math.round(state[key] * 100)}%`}
+      value={state[key] ?? 0}
+      valueText={`${Math.round((state[key] ?? 0) * 100)}%`}
       onChange={(value) => phone.state.setState({ [key]: value })}
     />
   );

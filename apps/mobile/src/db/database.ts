@@ -45,6 +45,8 @@ export function createDatabase(driver: SqlDriver): Database {
       if (tableName) writtenTableNames.add(tableName);
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // sqlite-proxy reads `casing` from its third argument only.
+    undefined,
     { casing: 'snake_case' },
   );
 
