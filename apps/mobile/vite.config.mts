@@ -31,6 +31,8 @@ export default defineConfig(({ mode }) => ({
     host: '127.0.0.1',
     port: Number(process.env.APP_PORT ?? 5173),
     strictPort: true,
-    proxy: { '/api/': { target: `http://127.0.0.1:${process.env.PORT ?? 3000}`, rewrite: (url) => url.slice('/api'.length) } },
+    proxy: {
+      '/api/': { target: `http://127.0.0.1:${process.env.PORT ?? 3000}`, rewrite: (url) => url.slice('/api'.length) },
+    },
   },
 }));

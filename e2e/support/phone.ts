@@ -28,10 +28,16 @@ function matchLabel(text: string) {
 
 function createPhone(page: Page) {
   const getControl = (role, label) => page.locator('#phone').getByRole(role, { name: matchLabel(label) });
-  const callSimulator = (name, args) => page.evaluate(([key, values]) => window.simulator[key](...values), [name, args]);
+  const callSimulator = (name, args) =>
+    page.evaluate(([key, values]) => window.simulator[key](...values), [name, args]);
   const phone = {
     page,
-    simulator: new Proxy({} as RemoteSimulator, { get: (_, name) => (...args) => callSimulator(name, args) }),
+    simulator: new Proxy({} as RemoteSimulator, {
+      get:
+        (_, name) =>
+        (...args) =>
+          callSimulator(name, args),
+    }),
     getButton: (label: string) => getControl('button', label),
     getField: (label: string) => getControl('textbox', label),
     getRadio: (label: string) => getControl('radio', label),

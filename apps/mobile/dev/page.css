@@ -7,7 +7,9 @@ body {
   margin: 0;
   overflow: hidden;
   background: #000;
-  font: 500 16px Inter, sans-serif;
+  font:
+    500 16px Inter,
+    sans-serif;
 }
 
 #phone {

@@ -3,6 +3,7 @@ import type { PhoneHost } from '../fakes/phone-host';
 import type { PhoneState } from '../fakes/phone-state';
 import { createSimulatedPhone, type SimulatedPhone } from '../fakes/simulated-phone';
 import { convertToJpeg, pickFile, readDurationMs, saveFile, setSound, VideoView } from './browser-media';
+import { suspendRendering, waitForRender, yieldControl } from './browser-scheduling';
 import { createCacheBlobStorage, createWorkerSqlDriver } from './browser-storage';
 import { SampleAdBanner } from './SampleAdBanner';
 
@@ -22,20 +23,6 @@ export interface BrowserPhone extends SimulatedPhone {
   readonly timeRate: StoreApi<number>;
 }
 
-// A message task, unlike setTimeout, has no minimum delay and is not throttled in a hidden tab.
-function yieldControl(): Promise<void> {
-  const { port1, port2 } = new MessageChannel();
-  return new Promise((resolve) => {
-    port1.onmessage = () => resolve(port1.close());
-    port2.postMessage(null);
-  });
-}
-
-async function waitForRender(): Promise<void> {
-  if (!document.hidden) await new Promise(requestAnimationFrame);
-  await yieldControl();
-}
-
 async function createBrowserHost(storageName: string, startTimeMs: number): Promise<PhoneHost> {
   const styleUrl: string | undefined = import.meta.env.MAP_STYLE_URL;
   return {
@@ -45,6 +32,7 @@ async function createBrowserHost(storageName: string, startTimeMs: number): Prom
     readDurationMs,
     saveFile,
     setSound,
+    suspendRendering,
     VideoView,
     waitForRender,
     yieldControl,
@@ -75,7 +63,10 @@ export async function createBrowserPhone(deviceName: string): Promise<BrowserPho
 
   addEventListener('pagehide', () => {
     const clock = { timeRate: timeRate.getState(), virtualTimeMs: phone.time.getTimeMs(), realTimeMs };
-    localStorage.setItem(storageName, JSON.stringify({ ...clock, state: phone.state.getState() } satisfies StoredPhone));
+    localStorage.setItem(
+      storageName,
+      JSON.stringify({ ...clock, state: phone.state.getState() } satisfies StoredPhone),
+    );
   });
   return Object.assign(phone, { deviceName, timeRate });
 }

@@ -24,6 +24,7 @@ export function createCacheBlobStorage(storageName: string): BlobStorage {
     getBlob: async (path) => (await (await cache).match(getUrl(path)))?.blob(),
     setBlob: async (path, blob) => (await cache).put(getUrl(path), new Response(blob)),
     deleteBlob: async (path) => (await cache).delete(getUrl(path)),
-    listPaths: async () => (await (await cache).keys()).map(({ url }) => decodeURIComponent(new URL(url).pathname.slice(1))),
+    listPaths: async () =>
+      (await (await cache).keys()).map(({ url }) => decodeURIComponent(new URL(url).pathname.slice(1))),
   };
 }

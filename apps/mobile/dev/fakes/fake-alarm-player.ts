@@ -7,7 +7,10 @@ interface AlarmOutput {
   readonly isVibrating: boolean;
 }
 
-export function createFakeAlarmPlayer({ host, state }: FakeContext): { player: AlarmPlayer; output: StoreApi<AlarmOutput> } {
+export function createFakeAlarmPlayer({ host, state }: FakeContext): {
+  player: AlarmPlayer;
+  output: StoreApi<AlarmOutput>;
+} {
   const output = createStore<AlarmOutput>(() => ({ sound: null, isVibrating: false }));
   output.subscribe(({ sound }) => host.setSound(sound));
   return {

@@ -23,7 +23,9 @@ export function createFakeNotificationScheduler({ state, time }: FakeContext): F
   function cancelPending(id: string): void {
     timers.get(id)?.();
     if (!timers.delete(id)) return;
-    state.setState((last) => ({ scheduledNotifications: last.scheduledNotifications.filter((entry) => entry.id !== id) }));
+    state.setState((last) => ({
+      scheduledNotifications: last.scheduledNotifications.filter((entry) => entry.id !== id),
+    }));
   }
 
   function deliverNotification({ id, title, body, sound }: LocalNotification): void {
@@ -35,7 +37,10 @@ export function createFakeNotificationScheduler({ state, time }: FakeContext): F
   }
 
   function startDeliveryTimer(entry: LocalNotification & { dueMs: number }): void {
-    timers.set(entry.id, time.startTimer(() => deliverNotification(entry), entry.dueMs - time.getTimeMs()));
+    timers.set(
+      entry.id,
+      time.startTimer(() => deliverNotification(entry), entry.dueMs - time.getTimeMs()),
+    );
   }
 
   state.getState().scheduledNotifications.forEach(startDeliveryTimer);

@@ -19,8 +19,10 @@ export interface FakeProcess {
   listSubscriptions(): string[];
 }
 
-/** onCall receives `ADAPTER.METHOD` before each call, and may kill the process or throw. */
-export function createFakeProcess(onCall: (callName: string) => void): FakeProcess {
+/** callName is `ADAPTER.METHOD`. */
+export type CallListener = (callName: string, args: readonly unknown[]) => void;
+
+export function createFakeProcess(onCall: CallListener): FakeProcess {
   const pendingCalls = new Set<Promise<unknown>>();
   const subscriptions = new Map<Unsubscribe, string>();
   let isAlive = true;
@@ -38,7 +40,7 @@ export function createFakeProcess(onCall: (callName: string) => void): FakeProce
     const callName = `${adapterName}.${name}`;
     const isInteractive = INTERACTIVE_PATTERN.test(name);
     return (...args: unknown[]) => {
-      if (isAlive) onCall(callName);
+      if (isAlive) onCall(callName, args);
       if (!isAlive) return NO_RESULT;
       const unsubscribeOnce = (): void => void (subscriptions.delete(unsubscribeOnce) && (result as Unsubscribe)());
       const handleTimer = (): void => {
@@ -53,7 +55,10 @@ export function createFakeProcess(onCall: (callName: string) => void): FakeProce
     };
   }
 
-  function mapValues<Source extends object>(source: Source, mapValue: (key: string, value: unknown) => unknown): Source {
+  function mapValues<Source extends object>(
+    source: Source,
+    mapValue: (key: string, value: unknown) => unknown,
+  ): Source {
     return Object.fromEntries(Object.entries(source).map(([key, value]) => [key, mapValue(key, value)])) as Source;
   }
 
@@ -63,7 +68,8 @@ export function createFakeProcess(onCall: (callName: string) => void): FakeProce
     bindAdapters: (adapters) =>
       mapValues(
         adapters,
-        (adapterName, adapter) => adapter && mapValues(adapter, (name, member) => bindMember(adapterName, name, member)),
+        (adapterName, adapter) =>
+          adapter && mapValues(adapter, (name, member) => bindMember(adapterName, name, member)),
       ),
     killProcess() {
       isAlive = false;

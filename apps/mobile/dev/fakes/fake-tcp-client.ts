@@ -9,7 +9,9 @@ export function createFakeTcpClient({ state }: FakeContext): { client: TcpClient
     for (const listener of [...listeners]) if (listeners.delete(listener)) listener.onClose();
   }
 
-  state.subscribe(({ isGatewayOnline }, previous) => previous.isGatewayOnline && !isGatewayOnline && closeConnections());
+  state.subscribe(
+    ({ isGatewayOnline }, previous) => previous.isGatewayOnline && !isGatewayOnline && closeConnections(),
+  );
   return {
     sendText: (text) => listeners.forEach((listener) => listener.onData(new TextEncoder().encode(text))),
     client: {

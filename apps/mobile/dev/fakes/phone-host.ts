@@ -22,6 +22,8 @@ export interface PhoneHost extends Pick<Platform, 'logger' | 'sqlDriver' | 'tile
   yieldControl(): Promise<void>;
   /** Resolves when pending changes are on the screen. */
   waitForRender(): Promise<void>;
+  /** Runs task with no frames drawn, so that fast-forwarding does not render every simulated second. */
+  suspendRendering(task: () => Promise<void>): Promise<void>;
   setSound(sound: AlarmSound | null): void;
   /** mimePattern is an `accept` attribute. */
   pickFile(mimePattern: string): Promise<File | null>;

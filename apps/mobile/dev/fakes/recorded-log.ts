@@ -37,7 +37,11 @@ export function parseRecordedLog(csvText: string): Fix[] {
   });
 }
 
-export function playRecordedLog(fixes: readonly Fix[], time: VirtualTime, onFix: (boat: BoatState) => void): Unsubscribe {
+export function playRecordedLog(
+  fixes: readonly Fix[],
+  time: VirtualTime,
+  onFix: (boat: BoatState) => void,
+): Unsubscribe {
   let cancelTimer: Unsubscribe | undefined;
   function playFix(index: number): void {
     const fix = fixes[index];

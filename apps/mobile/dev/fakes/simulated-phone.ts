@@ -1,7 +1,9 @@
+import { createNanoEvents } from 'nanoevents';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Unsubscribe } from '../../src/platform/subscription';
 import { createServices, type Services } from '../../src/services/create-services';
 import { createFakeHardware, type FakeHardware } from './fake-hardware';
-import { createFakeProcess, type FakeProcess } from './fake-process';
+import { createFakeProcess, type CallListener, type FakeProcess } from './fake-process';
 import type { FakeContext, PhoneHost } from './phone-host';
 import { DEFAULT_PHONE_STATE, type AppState, type PhoneState } from './phone-state';
 import { createVirtualTime } from './virtual-time';
@@ -11,8 +13,8 @@ export interface SimulatedPhone extends FakeContext {
   readonly hardware: FakeHardware;
   /** null while the app is terminated. */
   readonly servicesStore: StoreApi<Services | null>;
-  /** Receives `ADAPTER.METHOD` before each platform call. It may throw, or terminate the app. */
-  onPlatformCall?: (callName: string) => void;
+  /** listener runs before each platform call. It may throw, or terminate the app with changeAppState. */
+  subscribeToPlatformCalls(listener: CallListener): Unsubscribe;
   changeAppState(appState: AppState): void;
   /** Resolves when the app has no platform call in flight. */
   waitUntilIdle(): Promise<void>;
@@ -29,6 +31,7 @@ export function createSimulatedPhone(host: PhoneHost, initialState: Partial<Phon
   const context = { host, state, time: createVirtualTime(host.startTimeMs) };
   const servicesStore = createStore<Services | null>(() => null);
   const hardware = createFakeHardware(context, servicesStore.getState);
+  const events = createNanoEvents<{ call: CallListener }>();
   let appProcess: FakeProcess | null = null;
 
   function terminateApp(): void {
@@ -41,15 +44,16 @@ export function createSimulatedPhone(host: PhoneHost, initialState: Partial<Phon
     host.sqlDriver.executeStatement('SAVEPOINT termination; ROLLBACK', []).catch(() => undefined);
   }
 
-  const phone: SimulatedPhone = {
+  return {
     ...context,
     hardware,
     servicesStore,
+    subscribeToPlatformCalls: (listener) => events.on('call', listener),
     changeAppState(appState) {
       if (appState === 'terminated') terminateApp();
       state.setState({ appState });
       if (appState === 'terminated' || appProcess) return;
-      appProcess = createFakeProcess((callName) => phone.onPlatformCall?.(callName));
+      appProcess = createFakeProcess((callName, args) => events.emit('call', callName, args));
       servicesStore.setState(createServices(hardware.createPlatform(appProcess)), true);
     },
     async waitUntilIdle() {
@@ -61,5 +65,4 @@ export function createSimulatedPhone(host: PhoneHost, initialState: Partial<Phon
     },
     listSubscriptions: () => appProcess?.listSubscriptions() ?? [],
   };
-  return phone;
 }

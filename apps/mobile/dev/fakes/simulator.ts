@@ -67,12 +67,15 @@ export function createSimulator(phone: SimulatedPhone): Simulator {
       setScenario(null);
       stopLog = playRecordedLog(fixes, time, hardware.gps.reportFix);
     }),
-    advanceTime: createControl(async (durationMs) => {
-      const endMs = time.getTimeMs() + durationMs;
-      while (time.runNextTimers(endMs)) await phone.waitUntilIdle();
-    }),
+    advanceTime: createControl((durationMs) =>
+      host.suspendRendering(async () => {
+        const endMs = time.getTimeMs() + durationMs;
+        while (time.runNextTimers(endMs)) await phone.waitUntilIdle();
+      }),
+    ),
     setAppState: createControl(phone.changeAppState),
-    setPermission: (name, isGranted) => setPhoneState({ permissions: { ...state.getState().permissions, [name]: isGranted } }),
+    setPermission: (name, isGranted) =>
+      setPhoneState({ permissions: { ...state.getState().permissions, [name]: isGranted } }),
     setNetworkOnline: (isOnline) => setPhoneState({ isOnline }),
     setBatteryLevel: (batteryLevel) => setPhoneState({ batteryLevel }),
     setVolume: (volume) => setPhoneState({ volume }),

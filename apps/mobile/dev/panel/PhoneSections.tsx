@@ -3,7 +3,11 @@ import { PERMISSION_NAMES } from '../../src/platform/permissions';
 import { DEFAULT_PHONE_STATE, type AppState, type PhoneState } from '../fakes/phone-state';
 import { ButtonRow, Checkbox, PanelSection, Slider, type PanelProps } from './controls';
 
-const APP_STATES: Record<string, AppState> = { Foreground: 'foreground', 'Screen off': 'background', Terminated: 'terminated' };
+const APP_STATES: Record<string, AppState> = {
+  Foreground: 'foreground',
+  'Screen off': 'background',
+  Terminated: 'terminated',
+};
 const PERMISSION_LABELS = {
   location: 'Location',
   backgroundLocation: 'Location always',
@@ -13,7 +17,10 @@ const PERMISSION_LABELS = {
 };
 
 /** Each checkbox sets one value, and restores the default when cleared. */
-const CONDITIONS: Record<string, { [Key in keyof typeof DEFAULT_PHONE_STATE]: [Key, PhoneState[Key]] }[keyof typeof DEFAULT_PHONE_STATE]> = {
+const CONDITIONS: Record<
+  string,
+  { [Key in keyof typeof DEFAULT_PHONE_STATE]: [Key, PhoneState[Key]] }[keyof typeof DEFAULT_PHONE_STATE]
+> = {
   'Airplane mode': ['isOnline', false],
   Charging: ['isCharging', true],
   'Battery optimisation': ['isBatteryOptimized', true],

@@ -66,8 +66,15 @@ export function SimulatorPanel(props: PanelProps): ReactNode {
       </PanelSection>
       <div className="column" onChange={refreshPanel}>
         <BoatSection {...props} />
-        <PanelSection title="Time" note={`${formatDateWithYear(timeMs, timeZone)}, ${formatClockTimeWithSeconds(timeMs, timeZone)}`}>
-          <ButtonRow valuesByLabel={TIME_RATES} selectedValue={phone.timeRate.getState()} onSelect={phone.timeRate.setState} />
+        <PanelSection
+          title="Time"
+          note={`${formatDateWithYear(timeMs, timeZone)}, ${formatClockTimeWithSeconds(timeMs, timeZone)}`}
+        >
+          <ButtonRow
+            valuesByLabel={TIME_RATES}
+            selectedValue={phone.timeRate.getState()}
+            onSelect={phone.timeRate.setState}
+          />
           <ButtonRow valuesByLabel={TIME_STEPS_MS} onSelect={simulator.advanceTime} />
         </PanelSection>
         <TraySection {...props} />

@@ -7,7 +7,12 @@ export interface PanelProps {
   readonly simulator: Simulator;
 }
 
-export function PanelSection(props: { title: string; note?: string; isWide?: boolean; children: ReactNode }): ReactNode {
+export function PanelSection(props: {
+  title: string;
+  note?: string;
+  isWide?: boolean;
+  children: ReactNode;
+}): ReactNode {
   return (
     <section className={props.isWide ? 'wide' : undefined}>
       <div className="row">
@@ -35,7 +40,11 @@ export function ButtonRow<Value>(props: {
   );
 }
 
-export function Checkbox(props: { label: string; isChecked: boolean; onChange: (isChecked: boolean) => unknown }): ReactNode {
+export function Checkbox(props: {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => unknown;
+}): ReactNode {
   return (
     <label className="row">
       {props.label}

@@ -63,7 +63,9 @@
     border-radius: 12px;
     color: inherit;
     background: #223140;
-    font: 600 15px Inter, sans-serif;
+    font:
+      600 15px Inter,
+      sans-serif;
     text-decoration: none;
     white-space: nowrap;
   }

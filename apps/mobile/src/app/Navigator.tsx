@@ -19,7 +19,12 @@ import { SettingsScreen } from './settings/SettingsScreen';
 import { TOOLS } from './tool-registry';
 
 const Stack = createNativeStackNavigator();
-const APP_SCREENS = { Home: HomeScreen, OpenFile: OpenFileScreen, SafetyNotice: SafetyNoticeScreen, Settings: SettingsScreen };
+const APP_SCREENS = {
+  Home: HomeScreen,
+  OpenFile: OpenFileScreen,
+  SafetyNotice: SafetyNoticeScreen,
+  Settings: SettingsScreen,
+};
 const SCREENS = [APP_SCREENS, ...TOOLS.map((tool) => tool.screens)].flatMap(Object.entries<ComponentType>);
 
 // Android can destroy the activity, and React with it, while the services keep running.

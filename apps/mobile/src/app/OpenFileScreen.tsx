@@ -15,7 +15,9 @@ export function OpenFileScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isVisible = useContext(VisibilityContext);
   const { fileUri } = useRouteParams<'OpenFile'>();
-  const { value, hasFailed } = useAsyncValue(useCallback(() => copyIncomingFile(fileStore, fileUri), [fileStore, fileUri]));
+  const { value, hasFailed } = useAsyncValue(
+    useCallback(() => copyIncomingFile(fileStore, fileUri), [fileStore, fileUri]),
+  );
   const route = value && TOOLS.find((tool) => tool.fileHandler?.acceptsFile(value.headerBytes))?.fileHandler?.route;
 
   useEffect(() => {
@@ -25,9 +27,15 @@ export function OpenFileScreen(): ReactNode {
   return (
     <Screen title="Open file" subtitle={value?.file.name}>
       {hasFailed && (
-        <Banner tone="alarm" title="Couldn’t read the file" message="Save it on the phone, then import it from the tool." />
+        <Banner
+          tone="alarm"
+          title="Couldn’t read the file"
+          message="Save it on the phone, then import it from the tool."
+        />
       )}
-      {value && !route && <Banner tone="warning" title="This is not a GPX or GRIB file" message="Nothing was imported." />}
+      {value && !route && (
+        <Banner tone="warning" title="This is not a GPX or GRIB file" message="Nothing was imported." />
+      )}
     </Screen>
   );
 }

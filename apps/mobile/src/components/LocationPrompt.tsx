@@ -21,7 +21,12 @@ export function LocationPrompt({ reason }: { reason: string }): ReactNode {
   const onPress = useLocationRequest();
   if (status === 'granted') return null;
   return status === 'denied' ? (
-    <Banner tone="warning" title="Location is not allowed" message={reason} action={{ label: 'Open Settings', onPress }} />
+    <Banner
+      tone="warning"
+      title="Location is not allowed"
+      message={reason}
+      action={{ label: 'Open Settings', onPress }}
+    />
   ) : (
     <Banner icon={LocateFixed} title="Your position" message={reason} action={{ label: 'Allow location', onPress }} />
   );

@@ -88,7 +88,11 @@ export function formatBearing(bearingDeg: number | null | undefined, reference: 
 }
 
 /** Formats value with at most maximumFractionDigits and no trailing zeros. */
-export function formatCompactNumber(value: number, maximumFractionDigits: number, rounding?: Precision['rounding']): string {
+export function formatCompactNumber(
+  value: number,
+  maximumFractionDigits: number,
+  rounding?: Precision['rounding'],
+): string {
   return formatNumber(value, maximumFractionDigits, rounding).replace(/\.0+$|(\.\d*?[1-9])0+$/, '$1');
 }
 

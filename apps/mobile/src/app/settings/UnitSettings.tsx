@@ -28,7 +28,11 @@ export function UnitSettings(): ReactNode {
       <UnitChoice kind="distance" label="Distance" labels={{ nm: 'Nautical miles', km: 'km', mi: 'Miles' }} />
       <UnitChoice kind="speed" label="Speed" labels={{ kn: 'Knots', 'km/h': 'km/h', mph: 'mph', 'm/s': 'm/s' }} />
       <UnitChoice kind="pressure" label="Pressure" labels={{ hPa: 'hPa', inHg: 'inHg', mmHg: 'mmHg' }} />
-      <UnitChoice kind="position" label="Position format" labels={{ ddm: '50°09.21′', dms: '50°09′13″', dd: '50.1535°' }} />
+      <UnitChoice
+        kind="position"
+        label="Position format"
+        labels={{ ddm: '50°09.21′', dms: '50°09′13″', dd: '50.1535°' }}
+      />
     </Section>
   );
 }

@@ -17,7 +17,13 @@ export interface HeaderProps {
 }
 
 /** The top row of every screen and overlay, which keeps MOB in the same position on all of them. */
-export function HeaderRow({ hasMobButton = true, children }: { hasMobButton?: boolean; children?: ReactNode }): ReactNode {
+export function HeaderRow({
+  hasMobButton = true,
+  children,
+}: {
+  hasMobButton?: boolean;
+  children?: ReactNode;
+}): ReactNode {
   const { marginDp } = useWindowLayout();
   return (
     <FontScaleLimit maximum={1.15}>

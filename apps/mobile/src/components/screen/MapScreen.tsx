@@ -22,7 +22,15 @@ interface MapScreenProps extends HeaderProps, Pick<ScreenBodyProps, 'children' |
 }
 
 /** A map with children in a bottom sheet, or in a side panel. Rotating remounts them, so the caller holds their state. */
-export function MapScreen({ map, sheetHeightDp, contentKey, children, footer, errorMessage, ...headerProps }: MapScreenProps): ReactNode {
+export function MapScreen({
+  map,
+  sheetHeightDp,
+  contentKey,
+  children,
+  footer,
+  errorMessage,
+  ...headerProps
+}: MapScreenProps): ReactNode {
   const { colors } = useTheme();
   const { isWide } = useWindowLayout();
   const [size, handleLayout] = useSize();
@@ -31,7 +39,15 @@ export function MapScreen({ map, sheetHeightDp, contentKey, children, footer, er
   return (
     <ScreenFrame header={<Header headerAction={<NightThemeButton />} {...headerProps} />}>
       {isWide ? (
-        <SidePanelLayout panel={<ScreenBody key={contentKey} {...footerProps}>{children}</ScreenBody>}>{guardedMap}</SidePanelLayout>
+        <SidePanelLayout
+          panel={
+            <ScreenBody key={contentKey} {...footerProps}>
+              {children}
+            </ScreenBody>
+          }
+        >
+          {guardedMap}
+        </SidePanelLayout>
       ) : (
         <>
           <View style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.mapWater }} onLayout={handleLayout}>

@@ -8,7 +8,13 @@ import { Icon } from '../../ui/text/Icon';
 import { Text } from '../../ui/text/Text';
 import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { useTheme } from '../../ui/theme/theme';
-import { CORNER_RADIUS_DP, READOUT_FONT_SIZE, SPACING_DP, STROKE_WIDTH_DP, TOUCH_TARGET_DP } from '../../ui/theme/tokens';
+import {
+  CORNER_RADIUS_DP,
+  READOUT_FONT_SIZE,
+  SPACING_DP,
+  STROKE_WIDTH_DP,
+  TOUCH_TARGET_DP,
+} from '../../ui/theme/tokens';
 import { useTools } from '../tools/use-tools';
 
 export const MobButton = memo(function MobButton({ isLarge }: { isLarge?: boolean }): ReactNode {

@@ -16,7 +16,9 @@ import { SPACING_DP } from '../../ui/theme/tokens';
 
 function RepeatCountdown({ repeatAtMonotonicMs }: { repeatAtMonotonicMs: number }): ReactNode {
   const remainingS = Math.max(0, Math.ceil((repeatAtMonotonicMs - useNow(SECOND_MS).monotonicTimeMs) / SECOND_MS));
-  return <Readout label="Sound returns in" isLabelHidden color="alarm" quantity={createQuantity(`${remainingS}`, 's')} />;
+  return (
+    <Readout label="Sound returns in" isLabelHidden color="alarm" quantity={createQuantity(`${remainingS}`, 's')} />
+  );
 }
 
 function AlarmBanner({ alarm }: { alarm: Alarm }): ReactNode {
@@ -31,7 +33,9 @@ function AlarmBanner({ alarm }: { alarm: Alarm }): ReactNode {
     return <Banner tone={tone} icon={BellOff} title={acknowledgedTitle} message={alarm.body} />;
   }
   const countdown = <RepeatCountdown repeatAtMonotonicMs={repeatAtMonotonicMs} />;
-  return <Banner tone="alarm" icon={BellOff} title={acknowledgedTitle} message="Sound returns in" accessory={countdown} />;
+  return (
+    <Banner tone="alarm" icon={BellOff} title={acknowledgedTitle} message="Sound returns in" accessory={countdown} />
+  );
 }
 
 /** Acknowledged alarms whose cause lasts, and storage faults. */
@@ -55,7 +59,11 @@ export const SafetyBanners = memo(function SafetyBanners(props: { showsRingingAl
         />
       )}
       {!hasLoadFailed && unsavedText !== '' && (
-        <Banner tone="warning" title={unsavedText} message="Alarms still work. Free some space and keep the app open." />
+        <Banner
+          tone="warning"
+          title={unsavedText}
+          message="Alarms still work. Free some space and keep the app open."
+        />
       )}
     </Column>
   );

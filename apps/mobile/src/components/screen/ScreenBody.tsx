@@ -38,13 +38,18 @@ export function ScrollingContent({ children }: { children: ReactNode }): ReactNo
   );
 }
 
-export function ScreenFooter({ footer, errorMessage = null }: Pick<ScreenBodyProps, 'footer' | 'errorMessage'>): ReactNode {
+export function ScreenFooter({
+  footer,
+  errorMessage = null,
+}: Pick<ScreenBodyProps, 'footer' | 'errorMessage'>): ReactNode {
   const contentStyle = useContentStyle();
   return footer || errorMessage ? (
     <FontScaleLimit maximum={1.3}>
       <Column style={[contentStyle, { paddingVertical: SPACING_DP.sm }]}>
         <ErrorBanner message={errorMessage} />
-        <Row canWrap align="stretch">{footer}</Row>
+        <Row canWrap align="stretch">
+          {footer}
+        </Row>
       </Column>
     </FontScaleLimit>
   ) : null;
@@ -69,7 +74,11 @@ function SummaryLayout({ renderSummary, children }: Pick<ScreenBodyProps, 'rende
 }
 
 export function ScreenBody({ children, hasOwnScrolling, renderSummary, ...footerProps }: ScreenBodyProps): ReactNode {
-  const content = hasOwnScrolling ? <Column isFlexible>{children}</Column> : <ScrollingContent>{children}</ScrollingContent>;
+  const content = hasOwnScrolling ? (
+    <Column isFlexible>{children}</Column>
+  ) : (
+    <ScrollingContent>{children}</ScrollingContent>
+  );
   return (
     <>
       {renderSummary ? <SummaryLayout renderSummary={renderSummary}>{content}</SummaryLayout> : content}

@@ -13,7 +13,12 @@ interface ScreenFrameProps {
   readonly children: ReactNode;
 }
 
-export function ScreenFrame({ header, hasStatusChips = true, showsRingingAlarms, children }: ScreenFrameProps): ReactNode {
+export function ScreenFrame({
+  header,
+  hasStatusChips = true,
+  showsRingingAlarms,
+  children,
+}: ScreenFrameProps): ReactNode {
   return (
     <SafeArea>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

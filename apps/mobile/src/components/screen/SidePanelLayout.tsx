@@ -14,7 +14,9 @@ export function SidePanelLayout({ panel, children }: { panel: ReactNode; childre
         <ContentWidth widthDp={PANEL_WIDTH_DP - 2 * marginDp}>{panel}</ContentWidth>
       </View>
       <View style={{ flex: 1 }}>
-        <ContentWidth widthDp={Math.min(contentWidthDp, widthDp - PANEL_WIDTH_DP - 2 * marginDp)}>{children}</ContentWidth>
+        <ContentWidth widthDp={Math.min(contentWidthDp, widthDp - PANEL_WIDTH_DP - 2 * marginDp)}>
+          {children}
+        </ContentWidth>
       </View>
     </Row>
   );

@@ -15,7 +15,13 @@ export function AnchorAlarmDetail({ alarm }: { alarm: Alarm }): ReactNode {
     <>
       {alarm.id === ANCHOR_ALARM_IDS.dragging && hasCurrentFix ? (
         <>
-          <Readout label="Distance to anchor" isLabelHidden size="large" align="center" quantity={formatRange(distanceM)} />
+          <Readout
+            label="Distance to anchor"
+            isLabelHidden
+            size="large"
+            align="center"
+            quantity={formatRange(distanceM)}
+          />
           <AlarmBodyText alarm={{ body: `from anchor · ${limitText}` }} />
         </>
       ) : (

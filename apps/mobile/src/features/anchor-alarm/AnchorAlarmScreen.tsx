@@ -21,7 +21,10 @@ import { WatchFormPanel } from './WatchFormPanel';
 import { WatchPanel } from './WatchPanel';
 
 const SHEET_HEIGHT_DP = 272;
-const END_CONFIRMATION = { title: 'End the anchor watch?', message: 'The alarm stops. The anchorage is saved in your history.' };
+const END_CONFIRMATION = {
+  title: 'End the anchor watch?',
+  message: 'The alarm stops. The anchorage is saved in your history.',
+};
 const CLEAR_CONFIRMATION = { title: 'Clear the anchor mark?', message: 'Its position is not kept.' };
 
 function previewForm(plotData: AnchorPlotData, { fields, values }: WatchForm): AnchorPlotData {
@@ -75,11 +78,17 @@ export function AnchorAlarmScreen(): ReactNode {
         </>
       );
     }
-    const submitForm = (): void => runAction(() => (isArmed ? actions.saveChanges() : actions.armWatch()).then(closeForm));
+    const submitForm = (): void =>
+      runAction(() => (isArmed ? actions.saveChanges() : actions.armWatch()).then(closeForm));
     return (
       <>
         <Button label={isArmed ? 'Cancel' : 'Clear'} size="primary" onPress={isArmed ? closeForm : confirmEnd} />
-        <Button {...primaryProps} icon={isArmed ? Check : ShieldCheck} label={isArmed ? 'Save' : 'Arm'} onPress={submitForm} />
+        <Button
+          {...primaryProps}
+          icon={isArmed ? Check : ShieldCheck}
+          label={isArmed ? 'Save' : 'Arm'}
+          onPress={submitForm}
+        />
       </>
     );
   }

@@ -22,7 +22,9 @@ export function AnchorMap({ data, onAnchorMove }: AnchorMapProps): ReactNode {
 
   function renderLayers({ projectPosition, metersPerDp }: Viewport): ReactNode {
     if (data) return <AnchorLayer data={data} center={projectPosition(data.anchor)} metersPerDp={metersPerDp} />;
-    return fix && <BoatMarker point={projectPosition(fix)} headingDeg={null} accuracyDp={fix.accuracyM / metersPerDp} />;
+    return (
+      fix && <BoatMarker point={projectPosition(fix)} headingDeg={null} accuracyDp={fix.accuracyM / metersPerDp} />
+    );
   }
 
   return (
@@ -30,7 +32,11 @@ export function AnchorMap({ data, onAnchorMove }: AnchorMapProps): ReactNode {
       label={data ? 'Map of the anchor, the alarm circle and the boat’s track' : 'Map of the boat’s position'}
       focus={data ? { center: data.anchor, radiusM: computePlotRangeM(data) } : boatFocus}
       renderLayers={renderLayers}
-      pin={data && onAnchorMove ? { label: 'Anchor pin', icon: Anchor, position: data.anchor, onMove: onAnchorMove } : undefined}
+      pin={
+        data && onAnchorMove
+          ? { label: 'Anchor pin', icon: Anchor, position: data.anchor, onMove: onAnchorMove }
+          : undefined
+      }
     />
   );
 }

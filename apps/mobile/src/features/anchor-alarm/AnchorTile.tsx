@@ -47,7 +47,9 @@ export function AnchorTile({ tool }: TileProps): ReactNode {
               </Row>
               <Caption>{`Armed ${formatDuration(Math.max(0, now.timeMs - watch.armedAtMs))}`}</Caption>
             </Column>
-            {fontScale < 1.5 && <AnchorPlot data={plotData} label={null} style={{ width: 116, height: 116, margin: -10 }} />}
+            {fontScale < 1.5 && (
+              <AnchorPlot data={plotData} label={null} style={{ width: 116, height: 116, margin: -10 }} />
+            )}
           </>
         ) : (
           <>

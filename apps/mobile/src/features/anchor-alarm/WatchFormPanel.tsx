@@ -37,7 +37,9 @@ export function WatchFormPanel({ status, form, onApplyOffset }: WatchFormPanelPr
     <>
       <DistanceSummary status={status} distanceM={distanceM} radiusM={fields.radiusM.value} size="medium" />
       {permission === 'undetermined' && !status.issues[0]?.isBlocking && (
-        <Caption>To wake you, the alarm needs your location while the screen is off. When asked, choose “Always”.</Caption>
+        <Caption>
+          To wake you, the alarm needs your location while the screen is off. When asked, choose “Always”.
+        </Caption>
       )}
       <ReadinessIssues issues={status.issues} />
       <NumberField label="Radius" hint="Of the alarm circle" field={fields.radiusM} />

@@ -32,11 +32,14 @@ function describeState(state: AnchorState, hasCurrentFix: boolean, isBlocked: bo
   if (state.isGpsLost) return { text: 'No GPS', tone: 'alarm', icon: LocateOff };
   if (isBlocked) return { text: 'Not watching', tone: 'alarm', icon: ShieldOff };
   if (!hasCurrentFix) return { text: 'No fix', tone: 'warning', icon: LocateOff };
-  if ((getAnchorDistanceM(state) ?? 0) > watch.radiusM) return { text: 'Outside', tone: 'warning', icon: TriangleAlert };
+  if ((getAnchorDistanceM(state) ?? 0) > watch.radiusM)
+    return { text: 'Outside', tone: 'warning', icon: TriangleAlert };
   return { text: 'Holding', tone: 'ok', icon: ShieldCheck };
 }
 
-export function findSwingRadiusM(watch: Pick<AnchorWatch, 'rodeM' | 'depthM' | 'bowHeightM' | 'boatLengthM'>): number | null {
+export function findSwingRadiusM(
+  watch: Pick<AnchorWatch, 'rodeM' | 'depthM' | 'bowHeightM' | 'boatLengthM'>,
+): number | null {
   const { rodeM, depthM, bowHeightM, boatLengthM } = watch;
   if (rodeM === null || depthM === null) return null;
   return computeSwingRadiusM({ rodeM, depthM, bowHeightM: bowHeightM ?? 0, boatLengthM: boatLengthM ?? 0 });

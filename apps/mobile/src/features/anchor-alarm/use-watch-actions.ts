@@ -41,7 +41,9 @@ export function useWatchActions({ watch, isArmed }: AnchorStatus, form: WatchFor
     dropAnchor: async () => setAnchor(await waitForAccurateFix(services, FIX_TIMEOUT_MS)),
     async applyOffset() {
       const { bearingDeg, distanceM } = readFieldValues(form.offsetFields);
-      setAnchor(computeDestination(await waitForAccurateFix(services, FIX_TIMEOUT_MS), bearingDeg ?? 0, distanceM ?? 0));
+      setAnchor(
+        computeDestination(await waitForAccurateFix(services, FIX_TIMEOUT_MS), bearingDeg ?? 0, distanceM ?? 0),
+      );
     },
     async armWatch() {
       await saveChanges();

@@ -50,7 +50,9 @@ export function useWatchForm(watch: AnchorWatch | null, preset: AnchorPreset | u
     suggestedRadiusM,
     offsetFields: {
       bearingDeg: useField(TRUE_BEARING_FORMAT, { requiredMessage: 'Enter the bearing from the boat to the anchor.' }),
-      distanceM: useField(createLengthFormat(units, rangeOptions), { requiredMessage: 'Enter how far away the anchor is.' }),
+      distanceM: useField(createLengthFormat(units, rangeOptions), {
+        requiredMessage: 'Enter how far away the anchor is.',
+      }),
     },
     values: {
       boatLengthM,

@@ -81,10 +81,14 @@ export function AnchorageDetail({ watchId, onDelete }: { watchId: string; onDele
   const { anchorages } = useServices();
   const requestConfirmation = useConfirmation();
   const { runAction, errorMessage } = useAction();
-  const { value: anchorage, hasFailed } = useLiveQuery(useMemo(() => anchorages.queryAnchorage(watchId), [anchorages, watchId]));
+  const { value: anchorage, hasFailed } = useLiveQuery(
+    useMemo(() => anchorages.queryAnchorage(watchId), [anchorages, watchId]),
+  );
   const nameField = useField(NAME_FORMAT, { defaultValue: anchorage?.name });
   const notesField = useField(NOTES_FORMAT, { defaultValue: anchorage?.notes });
-  const [name, notes] = [nameField, notesField].map((field) => (field.isEdited && field.isValid ? (field.value ?? '') : undefined));
+  const [name, notes] = [nameField, notesField].map((field) =>
+    field.isEdited && field.isValid ? (field.value ?? '') : undefined,
+  );
 
   useEffect(() => {
     if (name !== undefined || notes !== undefined) anchorages.updateAnchorage(watchId, { name, notes });

@@ -72,7 +72,9 @@ export function AnchorageHistoryScreen(): ReactNode {
       title="Anchorage History"
       subtitle={summaries?.length ? formatCount(summaries.length, 'anchorage') : undefined}
       hasOwnScrolling={!isEmpty && !hasFailed}
-      footer={isEmpty && <Button variant="primary" icon={Anchor} label="Open Anchor Alarm" isFlexible onPress={openAlarm} />}
+      footer={
+        isEmpty && <Button variant="primary" icon={Anchor} label="Open Anchor Alarm" isFlexible onPress={openAlarm} />
+      }
     >
       {hasFailed && <LoadFailureBanner />}
       {isEmpty && <EmptyState title="No anchorages yet" message="Each anchor watch that you end is kept here." />}

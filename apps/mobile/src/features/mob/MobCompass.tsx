@@ -59,7 +59,14 @@ function CompassDial({ size, bearingDeg, upDeg }: { size: Size; bearingDeg: numb
       {range(0, 360, hasDegreeLabels ? 30 : 90).map((labelDeg) => {
         const point = computePolarPoint(labelDeg - upDeg, (radiusDp - 16 + innerRadiusDp) / 2);
         return labelDeg % 90 === 0 ? (
-          <SvgLabel key={labelDeg} {...point} size="body" weight="bold" color="text" text={formatCompassPoint(labelDeg)} />
+          <SvgLabel
+            key={labelDeg}
+            {...point}
+            size="body"
+            weight="bold"
+            color="text"
+            text={formatCompassPoint(labelDeg)}
+          />
         ) : (
           <SvgLabel key={labelDeg} {...point} text={formatBearingDigits(labelDeg)} />
         );

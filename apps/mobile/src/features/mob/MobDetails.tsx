@@ -76,7 +76,13 @@ export function MobDetails({ event, guidance }: { event: MobEvent; guidance: Mob
       {staleFixAgeMs !== null && <Banner tone="warning" title={`No GPS: last known, ${formatAge(staleFixAgeMs)}`} />}
       {mark && <MarkCard mark={mark} />}
       {markOptions.length > 1 && (
-        <Choice label="Steer to" isLabelHidden options={markOptions} value={event.targetMarkId} onChange={mob.selectTarget} />
+        <Choice
+          label="Steer to"
+          isLabelHidden
+          options={markOptions}
+          value={event.targetMarkId}
+          onChange={mob.selectTarget}
+        />
       )}
       <LocationPrompt reason="To guide you back, MOB needs your position." />
     </>

@@ -48,7 +48,13 @@ function OpenEventScreen({ event }: { event: MobEvent }): ReactNode {
 
   const elapsedTime = (
     <View style={{ paddingHorizontal: SPACING_DP.xs }}>
-      <Readout label="Elapsed" color="alarm" align="right" widthShare={0.27} quantity={createQuantity(formatStopwatch(guidance.elapsedMs))} />
+      <Readout
+        label="Elapsed"
+        color="alarm"
+        align="right"
+        widthShare={0.27}
+        quantity={createQuantity(formatStopwatch(guidance.elapsedMs))}
+      />
     </View>
   );
   const subtitle = position ? `GPS ±${units.formatRange(position.accuracyM).text}` : 'Waiting for GPS';
@@ -58,7 +64,9 @@ function OpenEventScreen({ event }: { event: MobEvent }): ReactNode {
     </FontScaleLimit>
   );
   const body = (
-    <ScreenBody footer={<Button variant="primary" icon={Check} label="Recovered" isFlexible onPress={confirmRecovery} />}>
+    <ScreenBody
+      footer={<Button variant="primary" icon={Check} label="Recovered" isFlexible onPress={confirmRecovery} />}
+    >
       {!isWide && compass}
       <MobDetails event={event} guidance={guidance} />
     </ScreenBody>

@@ -32,7 +32,9 @@ export function ScopeCalculatorScreen(): ReactNode {
   const fields = {
     depthM: useField(createBoatFormat(units, 'depth')),
     tideRiseM: useField(createLengthFormat(units, { maximumM: 20, step: 'medium' }), { defaultValue: 0 }),
-    bowHeightM: useField(createBoatFormat(units, 'bowHeight'), { defaultValue: vessel?.bowHeightM ?? DEFAULT_BOW_HEIGHT_M }),
+    bowHeightM: useField(createBoatFormat(units, 'bowHeight'), {
+      defaultValue: vessel?.bowHeightM ?? DEFAULT_BOW_HEIGHT_M,
+    }),
     scopeRatio: useField(SCOPE_RATIO_FORMAT, { defaultValue: vessel?.defaultScope ?? DEFAULT_SCOPE_RATIO }),
   };
   const { values, missingName } = getCompleteValues(fields);
@@ -43,7 +45,10 @@ export function ScopeCalculatorScreen(): ReactNode {
 
   function formatRode(lengthM: number | null): FormattedQuantity {
     const unit = units.preferences.length;
-    return createQuantity(lengthM === null ? null : formatCompactNumber(lengthM / METERS_PER_LENGTH_UNIT[unit], 1, 'up'), unit);
+    return createQuantity(
+      lengthM === null ? null : formatCompactNumber(lengthM / METERS_PER_LENGTH_UNIT[unit], 1, 'up'),
+      unit,
+    );
   }
 
   async function openAlarm(): Promise<void> {
@@ -55,7 +60,9 @@ export function ScopeCalculatorScreen(): ReactNode {
   }
 
   function renderSummary({ isCompact }: { isCompact: boolean }): ReactNode {
-    const heights = [values?.depthM, values?.tideRiseM, values?.bowHeightM].map((value) => units.formatLength(value).value);
+    const heights = [values?.depthM, values?.tideRiseM, values?.bowHeightM].map(
+      (value) => units.formatLength(value).value,
+    );
     const swingRadius = units.formatLength(result && computeSwingRadiusM(result));
     return (
       <>
@@ -67,12 +74,23 @@ export function ScopeCalculatorScreen(): ReactNode {
               widthShare={0.64}
               quantity={formatRode(result && result.rodeM)}
             />
-            <Readout label="Swing radius" size="small" color="accent" align="right" widthShare={0.34} quantity={swingRadius} />
+            <Readout
+              label="Swing radius"
+              size="small"
+              color="accent"
+              align="right"
+              widthShare={0.34}
+              quantity={swingRadius}
+            />
           </Row>
           <Caption>
-            {result ? `${result.scopeRatio} × (${heights.join(' + ')}) = ${units.formatLength(result.rodeM, { rounding: 'up' }).text}` : missingText}
+            {result
+              ? `${result.scopeRatio} × (${heights.join(' + ')}) = ${units.formatLength(result.rodeM, { rounding: 'up' }).text}`
+              : missingText}
           </Caption>
-          {!isCompact && shortfallM === 0 && <ScopeDiagram depthM={fields.depthM.value} tideRiseM={fields.tideRiseM.value} />}
+          {!isCompact && shortfallM === 0 && (
+            <ScopeDiagram depthM={fields.depthM.value} tideRiseM={fields.tideRiseM.value} />
+          )}
         </Card>
         {shortfallM > 0 && (
           <Banner
@@ -88,12 +106,16 @@ export function ScopeCalculatorScreen(): ReactNode {
   return (
     <Screen
       title="Scope Calculator"
-      subtitle={vessel?.lengthM ? `${vessel.name} · ${units.formatDimension(vessel.lengthM)} · ${vessel.rodeType}` : undefined}
+      subtitle={
+        vessel?.lengthM ? `${vessel.name} · ${units.formatDimension(vessel.lengthM)} · ${vessel.rodeType}` : undefined
+      }
       renderSummary={renderSummary}
       errorMessage={result ? null : errorMessage}
-      footer={<Button variant="primary" icon={Anchor} label="Use in alarm" isFlexible onPress={() => runAction(openAlarm)} />}
+      footer={
+        <Button variant="primary" icon={Anchor} label="Use in alarm" isFlexible onPress={() => runAction(openAlarm)} />
+      }
     >
-      <NumberField label="Depth" hint="Now, from waterline" field={fields.depthM} />
+      <NumberField label="Depth" hint="From waterline" field={fields.depthM} />
       <NumberField label="Tide rise" hint="Still to come" field={fields.tideRiseM} />
       <NumberField
         label="Bow height"

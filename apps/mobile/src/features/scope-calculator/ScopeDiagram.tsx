@@ -46,7 +46,12 @@ export function ScopeDiagram({ depthM, tideRiseM }: { depthM: number | null; tid
             {tideRiseM ? (
               <SvgLabel x={16} y={HIGH_WATER_DP + 17} align="left" text={`Tide rise ${formatLength(tideRiseM).text}`} />
             ) : null}
-            <SvgLabel x={widthDp - 16} y={SEABED_DP - 18} align="right" text={`Depth now ${formatLength(depthM).text}`} />
+            <SvgLabel
+              x={widthDp - 16}
+              y={SEABED_DP - 18}
+              align="right"
+              text={`Depth now ${formatLength(depthM).text}`}
+            />
           </>
         );
       }}

@@ -44,7 +44,9 @@ function VesselForm({ vessel, canSkip }: { vessel?: Vessel; canSkip?: boolean })
     rodeLengthM: useField(createBoatFormat(units, 'rode'), { defaultValue: vessel?.rodeLengthM }),
     defaultScope: useField(SCOPE_RATIO_FORMAT, { defaultValue: vessel?.defaultScope }),
   };
-  const leaveScreen = useDiscardGuard(rodeType !== initialRodeType || Object.values(fields).some((field) => field.isEdited));
+  const leaveScreen = useDiscardGuard(
+    rodeType !== initialRodeType || Object.values(fields).some((field) => field.isEdited),
+  );
 
   async function saveVessel(): Promise<void> {
     const { name, ...values } = readFieldValues(fields);
@@ -80,7 +82,9 @@ function VesselForm({ vessel, canSkip }: { vessel?: Vessel; canSkip?: boolean })
       <Choice label="Rode type" options={RODE_TYPE_OPTIONS} value={rodeType} onChange={setRodeType} />
       <NumberField label="Rode length" hint="All that you carry" field={fields.rodeLengthM} />
       <NumberField label="Default scope" field={fields.defaultScope} />
-      {vessel && <Button variant="destructive" icon={Trash} label="Delete vessel" onPress={() => confirmDeletion(vessel)} />}
+      {vessel && (
+        <Button variant="destructive" icon={Trash} label="Delete vessel" onPress={() => confirmDeletion(vessel)} />
+      )}
     </Screen>
   );
 }

@@ -18,7 +18,9 @@ import { Row } from '../../ui/layout/Stack';
 import { useUnits } from '../../ui/units';
 
 function describeVessel({ lengthM, draftM }: Vessel, { formatDimension }: UnitFormatter): string {
-  return [lengthM && formatDimension(lengthM), draftM && `draft ${formatDimension(draftM)}`].filter(Boolean).join(' · ');
+  return [lengthM && formatDimension(lengthM), draftM && `draft ${formatDimension(draftM)}`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function VesselsScreen(): ReactNode {
@@ -28,7 +30,13 @@ export function VesselsScreen(): ReactNode {
   const units = useUnits();
   const { runAction, errorMessage } = useAction();
   const addButton = (
-    <Button variant="primary" icon={Plus} label="Add vessel" isFlexible onPress={() => navigation.navigate('VesselForm')} />
+    <Button
+      variant="primary"
+      icon={Plus}
+      label="Add vessel"
+      isFlexible
+      onPress={() => navigation.navigate('VesselForm')}
+    />
   );
   return (
     <Screen title="Vessels" footer={addButton}>
@@ -48,7 +56,11 @@ export function VesselsScreen(): ReactNode {
             onPress={() => navigation.navigate('VesselForm', { vesselId: vessel.id })}
           />
           {!vessel.isActive && (
-            <Button label={`Use ${vessel.name}`} text="Use" onPress={() => runAction(() => service.activateVessel(vessel.id))} />
+            <Button
+              label={`Use ${vessel.name}`}
+              text="Use"
+              onPress={() => runAction(() => service.activateVessel(vessel.id))}
+            />
           )}
         </Row>
       ))}

@@ -62,7 +62,9 @@ function reduceAlarm(alarm: Alarm, action: AlarmAction): Alarm | null {
 /** Returns the alarms by descending priority; the same array when action changes nothing. */
 export function reduceAlarms(alarms: readonly Alarm[], action: AlarmAction): readonly Alarm[] {
   if (action.type === 'raise' && !alarms.some(({ id }) => id === action.definition.id)) {
-    return [...alarms, { ...action.definition, ...RINGING_STATE }].sort((left, right) => right.priority - left.priority);
+    return [...alarms, { ...action.definition, ...RINGING_STATE }].sort(
+      (left, right) => right.priority - left.priority,
+    );
   }
   const nextAlarms = alarms.map((alarm) => reduceAlarm(alarm, action));
   const isUnchanged = nextAlarms.every((alarm, index) => alarm === alarms[index]);

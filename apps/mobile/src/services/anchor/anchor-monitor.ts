@@ -131,7 +131,14 @@ export function createAnchorMonitor(dependencies: Omit<CoreServices, 'database' 
     subscribeToEvents: events.addListener,
     dropAnchor({ lat, lon }, values) {
       if (store.getState().watch) return;
-      setWatch({ ...DEFAULT_WATCH_VALUES, ...values, id: device.createUuid(), lat, lon, droppedAtMs: clock.getTimeMs() });
+      setWatch({
+        ...DEFAULT_WATCH_VALUES,
+        ...values,
+        id: device.createUuid(),
+        lat,
+        lon,
+        droppedAtMs: clock.getTimeMs(),
+      });
       notifications.scheduleNotification(NOT_ARMED_NOTIFICATION, NOT_ARMED_REMINDER_DELAY_MS);
     },
     adjustWatch(changes) {

@@ -24,7 +24,8 @@ const MAXIMUM_STEP_M = 200;
 function appendPlotPoint(points: readonly TrackPoint[], point: TrackPoint): TrackPoint[] {
   const nextPoints = [...points, point];
   const expiredIndex = nextPoints.length - 1 - RECENT_POINT_COUNT;
-  const intervalMs = (nextPoints[expiredIndex]?.timestampMs ?? NaN) - (nextPoints[expiredIndex - 1]?.timestampMs ?? NaN);
+  const intervalMs =
+    (nextPoints[expiredIndex]?.timestampMs ?? NaN) - (nextPoints[expiredIndex - 1]?.timestampMs ?? NaN);
   if (Math.abs(intervalMs) < OLDER_POINT_INTERVAL_MS) nextPoints.splice(expiredIndex, 1);
   else if (expiredIndex >= OLDER_POINT_COUNT) nextPoints.shift();
   return nextPoints;

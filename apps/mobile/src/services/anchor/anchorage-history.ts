@@ -26,7 +26,9 @@ export interface AnchorageHistory {
   deleteAnchorage(watchId: string): Promise<void>;
 }
 
-export function createAnchorageHistory(dependencies: Pick<CoreServices, 'database' | 'persistence' | 'platform'>): AnchorageHistory {
+export function createAnchorageHistory(
+  dependencies: Pick<CoreServices, 'database' | 'persistence' | 'platform'>,
+): AnchorageHistory {
   const { database, persistence, platform } = dependencies;
   const isEnded = isNotNull(anchorWatches.endedAtMs);
   return {

@@ -37,6 +37,7 @@ export function createPermissionService(platform: Platform, lifecycle: Lifecycle
   return {
     store,
     refreshStatuses,
-    requestPermission: async (name) => (await updateStatus(name, 'getStatus')) || updateStatus(name, 'requestPermission'),
+    requestPermission: async (name) =>
+      (await updateStatus(name, 'getStatus')) || updateStatus(name, 'requestPermission'),
   };
 }

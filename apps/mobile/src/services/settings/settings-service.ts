@@ -31,7 +31,10 @@ export interface SettingsService {
   reloadSettings(): void;
 }
 
-export function createSettingsService(dependencies: { clock: Clock; persistence: PersistenceService }): SettingsService {
+export function createSettingsService(dependencies: {
+  clock: Clock;
+  persistence: PersistenceService;
+}): SettingsService {
   const { clock, persistence } = dependencies;
   const storedValues = createStore<Record<string, unknown>>(() => ({}));
   let valuesSetSinceLoadStart: Record<string, unknown> = {};

@@ -23,13 +23,15 @@ interface PanelPlotProps {
   readonly panel: ChartPanel;
   readonly scales: ChartScales;
   readonly nightIntervals?: readonly TimeRange[];
+  readonly hasLimitLabelsOutside?: boolean;
 }
 
-export function PanelPlot({ panel, scales, nightIntervals = [] }: PanelPlotProps): ReactNode {
+export function PanelPlot({ panel, scales, nightIntervals = [], hasLimitLabelsOutside }: PanelPlotProps): ReactNode {
   const { colors } = useTheme();
   const { leftDp, rightDp, topDp, scaleTime, scaleValue } = scales;
   const clampTime = (timestampMs: number, marginDp = 0): number =>
     clampNumber(scaleTime(timestampMs), leftDp + marginDp, rightDp - marginDp);
+  const getLabelOffsetDp = (value: number): number => (scaleValue(value) - topDp < 20 ? 12 : -11);
   const getLineProps = (value: number): object => ({
     x1: leftDp,
     x2: rightDp,
@@ -68,8 +70,8 @@ export function PanelPlot({ panel, scales, nightIntervals = [] }: PanelPlotProps
             strokeDasharray="5 5"
           />
           <SvgLabel
-            x={leftDp + 4}
-            y={scaleValue(value) + (scaleValue(value) - topDp < 20 ? 12 : -11)}
+            x={hasLimitLabelsOutside ? rightDp + 10 : leftDp + 4}
+            y={scaleValue(value) + (hasLimitLabelsOutside ? 0 : getLabelOffsetDp(value))}
             align="left"
             weight="strong"
             color={color}

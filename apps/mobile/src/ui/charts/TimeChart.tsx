@@ -46,7 +46,8 @@ export function TimeChart(props: TimeChartProps): ReactNode {
   const rightDp = widthDp - DOT_RADIUS_DP;
   const isInRange = (timestampMs: number): boolean => timestampMs >= startMs && timestampMs <= endMs;
   const cursorMs = props.cursorMs ?? nowMs;
-  const cursorDay = isInRange(cursorMs) && endMs - startMs > 25 * HOUR_MS ? `${formatWeekday(cursorMs, timeZone)} ` : '';
+  const cursorDay =
+    isInRange(cursorMs) && endMs - startMs > 25 * HOUR_MS ? `${formatWeekday(cursorMs, timeZone)} ` : '';
   const cursorText = isInRange(cursorMs) ? cursorDay + formatClockTime(cursorMs, timeZone) : undefined;
 
   const setCursor = (timestampMs: number): void =>
@@ -71,7 +72,9 @@ export function TimeChart(props: TimeChartProps): ReactNode {
     const cursorProps = { scales, timestampMs: cursorMs };
     return (
       <Fragment key={index}>
-        {title ? <SvgLabel x={0} y={topDp - 14} align="left" size="body" weight="bold" color="text" text={title} /> : null}
+        {title ? (
+          <SvgLabel x={0} y={topDp - 14} align="left" size="body" weight="bold" color="text" text={title} />
+        ) : null}
         {valueText ? (
           <SvgLabel x={widthDp} y={topDp - 14} align="right" weight="strong" color={valueColor} text={valueText} />
         ) : null}

@@ -26,7 +26,12 @@ const ROW_STYLE = {
 
 export function ListRow({ title, detail, icon, accessory, style, ...props }: ListRowProps): ReactNode {
   return (
-    <Touchable label={detail ? `${title}, ${detail}` : title} background="surface" {...props} style={[ROW_STYLE, style]}>
+    <Touchable
+      label={detail ? `${title}, ${detail}` : title}
+      background="surface"
+      {...props}
+      style={[ROW_STYLE, style]}
+    >
       {icon && <Icon icon={icon} color="accent" />}
       <Column gap="none" isFlexible>
         <Text weight="strong">{title}</Text>
@@ -51,7 +56,9 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
   const thumbColor = isFilled ? colors.onAccent : strokeColor;
   const accessory = (
     <View style={[outline, { width: 52, padding: 2 }, isFilled && { backgroundColor: colors.accent }]}>
-      <View style={[outline, { width: 24, height: 24 }, isOn && { alignSelf: 'flex-end', backgroundColor: thumbColor }]} />
+      <View
+        style={[outline, { width: 24, height: 24 }, isOn && { alignSelf: 'flex-end', backgroundColor: thumbColor }]}
+      />
     </View>
   );
   return <ListRow {...props} role="switch" aria-checked={isOn} accessory={accessory} onPress={() => onChange(!isOn)} />;

@@ -15,7 +15,15 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onBlur'> 
   readonly onBlur?: () => void;
 }
 
-export function InputBox({ label, unit, typography, isInvalid, isFlexible, onBlur, ...props }: InputBoxProps): ReactNode {
+export function InputBox({
+  label,
+  unit,
+  typography,
+  isInvalid,
+  isFlexible,
+  onBlur,
+  ...props
+}: InputBoxProps): ReactNode {
   const theme = useTheme();
   const { colors } = theme;
   const [isFocused, setIsFocused] = useState(false);

@@ -38,6 +38,11 @@ export function TextField<Value>({ label, hint, field, onBlur, ...props }: TextF
 /** Takes typed or pasted coordinates, or a map link. */
 export function PositionField(props: TextFieldProps<Position>): ReactNode {
   return (
-    <TextField hint="Type or paste, such as 50 09.2N 5 01.0W" autoCapitalize="characters" autoCorrect={false} {...props} />
+    <TextField
+      hint="Type or paste, such as 50 09.2N 5 01.0W"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      {...props}
+    />
   );
 }

@@ -16,5 +16,7 @@ export function Column({ gap = 'sm', align, justify, isFlexible, style, ...props
 }
 
 export function Row({ canWrap, style, ...props }: StackProps & { readonly canWrap?: boolean }): ReactNode {
-  return <Column align="center" {...props} style={[{ flexDirection: 'row' }, canWrap && { flexWrap: 'wrap' }, style]} />;
+  return (
+    <Column align="center" {...props} style={[{ flexDirection: 'row' }, canWrap && { flexWrap: 'wrap' }, style]} />
+  );
 }

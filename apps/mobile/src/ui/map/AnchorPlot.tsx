@@ -37,7 +37,9 @@ export function computePlotRangeM({ anchor, radiusM, state, boat }: AnchorPlotDa
 
 export function AnchorSymbol({ color }: { color: ColorName }): ReactNode {
   const stroke = useTheme().colors[color];
-  return <Path d={ANCHOR_PATH} fill="none" stroke={stroke} strokeWidth={1.8} strokeLinecap="round" strokeLinejoin="round" />;
+  return (
+    <Path d={ANCHOR_PATH} fill="none" stroke={stroke} strokeWidth={1.8} strokeLinecap="round" strokeLinejoin="round" />
+  );
 }
 
 export function AnchorLayer(props: { data: AnchorPlotData; center: Point; metersPerDp: number }): ReactNode {
@@ -116,7 +118,11 @@ export function AnchorLayer(props: { data: AnchorPlotData; center: Point; meters
 }
 
 /** The anchor plot with no map under it. */
-export function AnchorPlot(props: { data: AnchorPlotData; label: string | null; style: StyleProp<ViewStyle> }): ReactNode {
+export function AnchorPlot(props: {
+  data: AnchorPlotData;
+  label: string | null;
+  style: StyleProp<ViewStyle>;
+}): ReactNode {
   return (
     <Drawing label={props.label} style={props.style}>
       {({ widthDp, heightDp }) => {

@@ -26,10 +26,16 @@ export function useCamera(focus: MapFocus, { widthDp, heightDp }: Size): CameraC
   const [userCamera, setUserCamera] = useState<{ settled: Camera; live: Camera } | null>(null);
   const focusCamera = fitCamera(focus, { widthDp, heightDp });
   const { x, y, zoom } = userCamera?.settled ?? focusCamera;
-  const viewport = useMemo(() => createViewport({ x, y, zoom }, { widthDp, heightDp }), [x, y, zoom, widthDp, heightDp]);
+  const viewport = useMemo(
+    () => createViewport({ x, y, zoom }, { widthDp, heightDp }),
+    [x, y, zoom, widthDp, heightDp],
+  );
 
   const moveCamera = (transformCamera: (camera: Camera) => Camera): void =>
-    setUserCamera((last) => ({ settled: last?.settled ?? focusCamera, live: transformCamera(last?.live ?? focusCamera) }));
+    setUserCamera((last) => ({
+      settled: last?.settled ?? focusCamera,
+      live: transformCamera(last?.live ?? focusCamera),
+    }));
   const commitCamera = (): void => setUserCamera((last) => last && { settled: last.live, live: last.live });
 
   const gesture = useSimultaneousGestures(

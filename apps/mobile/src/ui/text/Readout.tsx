@@ -45,7 +45,11 @@ export function Readout(props: ReadoutProps): ReactNode {
       >
         {quantity.value}
         {quantity.unit !== '' && (
-          <Text weight="strong" color={color} style={{ fontSize: unitFontSize, lineHeight: undefined, letterSpacing: 0 }}>
+          <Text
+            weight="strong"
+            color={color}
+            style={{ fontSize: unitFontSize, lineHeight: undefined, letterSpacing: 0 }}
+          >
             {quantity.text.slice(quantity.value.length)}
           </Text>
         )}
