@@ -4,6 +4,7 @@ export type GribErrorCode =
   | 'no-supported-parameters'
   | 'file-too-large'
   | 'decompressed-too-large'
+  | 'too-many-entries'
   | 'too-many-fields'
   | 'grid-too-large'
   | 'corrupt-archive'

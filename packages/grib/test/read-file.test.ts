@@ -137,6 +137,11 @@ describe('limits', () => {
     return expectErrorCode(Buffer.concat(new Array(50).fill(member)), 'decompressed-too-large');
   });
 
+  test('archive entries', () => {
+    const entries = new Array(GRIB_LIMITS.maxArchiveEntryCount + 1).fill(Buffer.of(1));
+    return expectErrorCode(zipSync({ ...entries }, { level: 0 }), 'too-many-entries');
+  });
+
   test('grid points', () => {
     const message = encodeRain();
     const section = findSection(message, 3);

@@ -5,7 +5,7 @@ import type { ArchiveSink } from './archive-sink';
 import { createBzip2Error, decodeBlockSymbols, readStreamBits, type BitStream } from './bzip2-symbols';
 
 const SIGNATURE = 'BZh';
-const BLOCK_SIZE_UNIT = 100_000;
+const MAX_BLOCK_LENGTH = 900_000;
 const BLOCK_MARKER = 0x314159265359;
 const END_MARKER = 0x177245385090;
 const OUTPUT_CHUNK_BYTE_COUNT = 65_536;
@@ -69,10 +69,9 @@ async function writeBlock(entries: Int32Array, firstIndex: number, sink: Archive
   return ~checksum >>> 0;
 }
 
-async function decompressStream(stream: BitStream, sink: ArchiveSink, task: Task): Promise<void> {
-  const level = (readStreamBits(stream, 32) & 0xff) - '0'.charCodeAt(0);
-  if (level < 1 || level > 9) throw createBzip2Error(`level=${level} is not from 1 to 9`);
-  let buffer: Int32Array | undefined;
+async function decompressStream(stream: BitStream, buffer: Int32Array, sink: ArchiveSink, task: Task): Promise<void> {
+  // The byte after the signature is the stream's block size, which buffer always accommodates.
+  stream.offset += SIGNATURE.length + 1;
   for (;;) {
     const marker = readStreamBits(stream, 48);
     const expectedChecksum = readStreamBits(stream, 32);
@@ -80,7 +79,6 @@ async function decompressStream(stream: BitStream, sink: ArchiveSink, task: Task
     // The highest bit flags the obsolete randomised blocks, and makes the index invalid.
     const firstIndex = readStreamBits(stream, 25);
     if (marker !== BLOCK_MARKER) throw createBzip2Error(`no block marker before offset=${stream.offset}`);
-    buffer ??= new Int32Array(level * BLOCK_SIZE_UNIT);
     const { entries, byteCounts } = await decodeBlockSymbols(stream, buffer, task);
     if (firstIndex >= entries.length) throw createBzip2Error(`firstIndex=${firstIndex} is outside the block`);
     await linkEntries(entries, byteCounts, task);
@@ -92,8 +90,9 @@ async function decompressStream(stream: BitStream, sink: ArchiveSink, task: Task
 /** Decodes concatenated streams, each of which starts at a byte boundary. */
 export async function decompressBzip2(bytes: Uint8Array, sink: ArchiveSink, task: Task): Promise<void> {
   const stream = { bytes, offset: 0, buffer: 0, bufferedBitCount: 0 };
+  const blockBuffer = new Int32Array(MAX_BLOCK_LENGTH);
   while (hasSignature(bytes, stream.offset, SIGNATURE)) {
-    await decompressStream(stream, sink, task);
+    await decompressStream(stream, blockBuffer, sink, task);
     stream.bufferedBitCount = 0;
   }
 }

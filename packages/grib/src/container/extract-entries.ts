@@ -25,6 +25,7 @@ export async function extractEntries(
 ): Promise<Uint8Array[]> {
   const entries: Uint8Array[] = [];
   let decompressedByteCount = 0;
+  let entryCount = 0;
 
   async function extractArchive(bytes: Uint8Array, depth: number, task: Task): Promise<void> {
     const format = depth < MAX_NESTING_DEPTH ? findArchiveFormat(bytes) : undefined;
@@ -36,6 +37,9 @@ export async function extractEntries(
     const chunksByEntry = [chunks];
     const sink: ArchiveSink = {
       startEntry: () => {
+        if (++entryCount > GRIB_LIMITS.maxArchiveEntryCount) {
+          throw new GribError('too-many-entries', `the archive has over ${GRIB_LIMITS.maxArchiveEntryCount} entries`);
+        }
         if (chunks.length > 0) chunksByEntry.push((chunks = []));
       },
       writeChunk: (chunk) => {

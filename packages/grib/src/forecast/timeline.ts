@@ -1,3 +1,4 @@
+import { bisector } from 'd3-array';
 import type { GribGrid } from '../grid/sample-grid';
 import type { GribField } from '../message/field';
 import type { Lattice } from '../types';
@@ -20,13 +21,15 @@ export interface TimelineStep {
 /** Steps ordered by timeMs. */
 export type Timeline = readonly TimelineStep[];
 
+const timeBisector = bisector((step: TimelineStep) => step.timeMs);
+
 /** Interpolates linearly between the steps around timeMs. Returns null outside the timeline or without a step. */
 export async function sampleTimeline(
   timeline: Timeline,
   timeMs: number,
   sampleStep: (step: TimelineStep) => Promise<Components | null>,
 ): Promise<Components | null> {
-  const nextIndex = timeline.findIndex((step) => step.timeMs >= timeMs);
+  const nextIndex = timeBisector.left(timeline, timeMs);
   const nextStep = timeline[nextIndex];
   if (!nextStep) return null;
   if (timeMs >= (nextStep.intervalStartMs ?? nextStep.timeMs)) return sampleStep(nextStep);

@@ -16,7 +16,7 @@ const MIN_VECTOR_WEIGHT = 0.5;
 const VECTOR_COMPONENTS: readonly GribParameter[] = ['windU', 'windV', 'currentU', 'currentV'];
 const DIRECTIONS: readonly GribParameter[] = ['windDirection', 'waveDirection'];
 
-/** Fills the fractional column and row of each of lons at lat. */
+/** Fills the fractional column and row of each position at latIndex. Calls must start at latIndex 0. */
 function locateLatticeRow(
   { projection, columns, rows }: GridGeometry,
   { lats, lons }: Lattice,

@@ -11,6 +11,7 @@ const START_MARKER = 'GRIB';
 const EDITION_OFFSET = 7;
 const MIN_MESSAGE_LENGTH = 20;
 const SEARCH_CHUNK_BYTE_COUNT = 32_768;
+const SEARCHED_BYTES_PER_WORK_UNIT = 8;
 const WORK_UNITS_PER_MESSAGE = 200;
 
 function isMessageStart(bytes: Uint8Array, offset: number): boolean {
@@ -21,6 +22,15 @@ function isMessageStart(bytes: Uint8Array, offset: number): boolean {
       ? hasSignature(bytes, offset - END_MARKER.length, END_MARKER)
       : edition === 1 || edition === 2;
   return isCandidate && hasSignature(bytes, offset, START_MARKER);
+}
+
+/** Returns endOffset when no message starts before it. */
+function findMessageStart(bytes: Uint8Array, startOffset: number, endOffset: number): number {
+  const searchedBytes = bytes.subarray(0, endOffset);
+  let offset = startOffset - 1;
+  do offset = searchedBytes.indexOf(START_MARKER.charCodeAt(0), offset + 1);
+  while (offset >= 0 && !isMessageStart(bytes, offset));
+  return offset < 0 ? endOffset : offset;
 }
 
 function sliceMessage(bytes: Uint8Array, offset: number): Uint8Array {
@@ -85,8 +95,8 @@ export async function scanFields(
     while (offset < bytes.length) {
       const startOffset = offset;
       const endOffset = Math.min(bytes.length, offset + SEARCH_CHUNK_BYTE_COUNT);
-      while (offset < endOffset && !isMessageStart(bytes, offset)) offset++;
-      const workUnitCount = offset - startOffset + WORK_UNITS_PER_MESSAGE;
+      offset = findMessageStart(bytes, offset, endOffset);
+      const workUnitCount = (offset - startOffset) / SEARCHED_BYTES_PER_WORK_UNIT + WORK_UNITS_PER_MESSAGE;
       if (offset < endOffset) offset = scanMessage(bytes, offset);
       await entryTask.reportWork(workUnitCount, offset / bytes.length);
     }
