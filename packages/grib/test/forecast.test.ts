@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createGribForecast, readGribFile } from '../src';
 import { DEFAULT_REFERENCE_TIME_MS, encodeGrib2Message, findSection } from './support/encode-grib2';
-import { encodeForecastFile } from './support/forecast-file';
+import { computeSyntheticWeather, encodeForecastFile } from './support/forecast-file';
 
 const POSITION = { lat: 50, lon: -5 };
 const KNOT_MPS = 1852 / 3600;
@@ -93,6 +93,13 @@ describe('rain is 1, 2 and 0 mm/h in three 3-hour intervals', () => {
 test('a decreasing amount without an interval is not a running total', async () => {
   const forecast = await openForecast(encodeUniformSteps({ 0: { precipitation: 9 }, 3: { precipitation: 6 } }));
   expect((await forecast.sampleConditions(POSITION, getTimeMs(3))).rainMmPerHour).toBeCloseTo(2);
+});
+
+test('follows a smooth wind field between grid points and steps', async () => {
+  const position = { lat: 49.2, lon: -6.3 };
+  const { windU, windV } = computeSyntheticWeather(position, 8);
+  const { windSpeedKn } = await (await openForecast(encodeForecastFile())).sampleConditions(position, getTimeMs(8));
+  expect(windSpeedKn).toBeCloseTo(Math.hypot(windU, windV) / KNOT_MPS, 0);
 });
 
 test('a layer equals the conditions at each lattice position', async () => {

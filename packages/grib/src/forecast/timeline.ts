@@ -6,7 +6,7 @@ import type { Lattice } from '../types';
 /** One array per component, each with one element per lattice position: [value] or [east, north]. */
 export type Components = readonly Float32Array[];
 
-export interface SamplingContext {
+interface SamplingContext {
   readonly lattice: Lattice;
   readonly loadGrid: (field: GribField) => Promise<GribGrid>;
 }

@@ -17,7 +17,7 @@ export interface GridLayout {
 }
 
 /** The plane coordinate of index is origin + index * step; step can be negative. */
-export interface GridAxis {
+interface GridAxis {
   readonly count: number;
   readonly origin: number;
   readonly step: number;
