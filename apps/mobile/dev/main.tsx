@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
 import { App } from '../src/app/App';
 import { createBrowserPhone } from './browser/browser-phone';
+import { startPushDelivery } from './fakes/push-delivery';
 import { createSimulator } from './fakes/simulator';
 import { SimulatorPanel } from './panel/SimulatorPanel';
 
@@ -11,8 +12,8 @@ const simulator = createSimulator(phone);
 
 function PhoneDisplay(): ReactNode {
   const appState = useStore(phone.state, (state) => state.appState);
-  const services = useStore(phone.servicesStore);
-  if (services && appState === 'foreground') return <App services={services} />;
+  const serviceHost = useStore(phone.serviceHostStore);
+  if (serviceHost && appState === 'foreground') return <App serviceHost={serviceHost} />;
   return (
     <button className="lock-screen" onClick={() => phone.changeAppState('foreground')}>
       {appState === 'background' ? 'Screen off' : 'App terminated'}. Click to open.
@@ -21,6 +22,7 @@ function PhoneDisplay(): ReactNode {
 }
 
 phone.changeAppState('foreground');
+startPushDelivery(phone);
 Object.assign(window, { simulator });
 createRoot(document.querySelector('#phone')!).render(<PhoneDisplay />);
 createRoot(document.querySelector('#panel')!).render(<SimulatorPanel phone={phone} simulator={simulator} />);

@@ -39,6 +39,7 @@ async function createBrowserHost(storageName: string, startTimeMs: number): Prom
     AdBanner: SampleAdBanner,
     blobStorage: createCacheBlobStorage(storageName),
     logger: { logError: console.warn },
+    serverUrl: '/api',
     sqlDriver: createWorkerSqlDriver(storageName),
     tileMap: styleUrl ? (await import('./browser-tile-map')).createBrowserTileMap(styleUrl) : null,
   };

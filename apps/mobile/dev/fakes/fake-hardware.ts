@@ -4,7 +4,7 @@ import { createFakeAlarmPlayer } from './fake-alarm-player';
 import { createFakeAudio, createFakeTranscriber } from './fake-audio';
 import { createFakeCamera } from './fake-camera';
 import { createFakeClock } from './fake-clock';
-import { createFakeDevice, createFakePermissionProvider, createFakeSecretStore } from './fake-device';
+import { createFakeDevice, createFakePermissionProvider } from './fake-device';
 import { createFakeFileStore } from './fake-file-store';
 import { createFakeLocationProvider } from './fake-location-provider';
 import { createFakeNotificationScheduler } from './fake-notification-scheduler';
@@ -12,9 +12,10 @@ import { createFakePeriodicTask } from './fake-periodic-task';
 import { createFakePressureSensor } from './fake-pressure-sensor';
 import type { FakeProcess } from './fake-process';
 import { createFakePushReceiver } from './fake-push-receiver';
+import { createFakeServerClients } from './fake-server-clients';
 import { createFakePdfRenderer, createFakeSharing } from './fake-sharing';
 import { createFakeSqlDriver } from './fake-sql-driver';
-import { createFakeAds, createFakeStoreBilling } from './fake-store-billing';
+import { createFakeAds } from './fake-store-billing';
 import { createFakeTcpClient } from './fake-tcp-client';
 import type { FakeContext } from './phone-host';
 
@@ -39,6 +40,7 @@ export function createFakeHardware(context: FakeContext, getServices: () => Serv
   const system = createFakeDevice(context);
   const createPlatform = (appProcess: FakeProcess): Platform =>
     appProcess.bindAdapters({
+      ...createFakeServerClients(context, createFakeClock(context)),
       ads: createFakeAds(context),
       alarmPlayer: speaker.player,
       audio: createFakeAudio(context),
@@ -54,10 +56,8 @@ export function createFakeHardware(context: FakeContext, getServices: () => Serv
       permissionProvider: createFakePermissionProvider(context),
       pressureSensor: createFakePressureSensor(context),
       pushReceiver: push.receiver,
-      secretStore: createFakeSecretStore(context),
       sharing: createFakeSharing(context),
       sqlDriver: createFakeSqlDriver(context),
-      storeBilling: createFakeStoreBilling(context),
       tcpClient: gateway.client,
       tileMap: context.host.tileMap,
       transcriber: createFakeTranscriber(context),

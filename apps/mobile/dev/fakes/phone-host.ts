@@ -16,6 +16,8 @@ export interface BlobStorage {
 /** What the simulated phone takes from the browser page or the test that hosts it. */
 export interface PhoneHost extends Pick<Platform, 'logger' | 'sqlDriver' | 'tileMap'>, Pick<Camera, 'VideoView'> {
   readonly startTimeMs: number;
+  /** The development server; null makes every request fail. */
+  readonly serverUrl: string | null;
   readonly blobStorage: BlobStorage;
   readonly AdBanner: ComponentType;
   /** Resolves in a later task of the real event loop. */

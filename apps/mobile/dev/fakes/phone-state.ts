@@ -34,6 +34,10 @@ export interface PhoneState extends DeviceStatus {
   readonly isPeriodicTaskEnabled: boolean;
   readonly secrets: Readonly<Record<string, string>>;
   readonly deviceToken: string;
+  readonly pushCursor: string;
+  readonly isLosingPushes: boolean;
+  /** false serves sample data. */
+  readonly usesServerForecast: boolean;
   readonly ownsPremium: boolean;
   readonly purchaseOutcome: 'purchased' | 'cancelled' | 'pending' | 'failed';
   readonly hasAdConsent: boolean;
@@ -70,6 +74,9 @@ export const DEFAULT_PHONE_STATE: Omit<PhoneState, 'deviceToken'> = {
   pressureHpa: 1013.2,
   isPeriodicTaskEnabled: false,
   secrets: {},
+  pushCursor: '',
+  isLosingPushes: false,
+  usesServerForecast: false,
   ownsPremium: false,
   purchaseOutcome: 'purchased',
   hasAdConsent: true,

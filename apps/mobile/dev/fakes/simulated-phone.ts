@@ -1,7 +1,8 @@
 import { createNanoEvents } from 'nanoevents';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../src/platform/subscription';
-import { createServices, type Services } from '../../src/services/create-services';
+import type { Services } from '../../src/services/create-services';
+import { createServiceHost, type ServiceHost } from '../../src/services/service-host';
 import { createFakeHardware, type FakeHardware } from './fake-hardware';
 import { createFakeProcess, type CallListener, type FakeProcess } from './fake-process';
 import type { FakeContext, PhoneHost } from './phone-host';
@@ -12,7 +13,8 @@ import { createVirtualTime } from './virtual-time';
 export interface SimulatedPhone extends FakeContext {
   readonly hardware: FakeHardware;
   /** null while the app is terminated. */
-  readonly servicesStore: StoreApi<Services | null>;
+  readonly serviceHostStore: StoreApi<ServiceHost | null>;
+  getServices(): Services | null;
   /** listener runs before each platform call. It may throw, or terminate the app with changeAppState. */
   subscribeToPlatformCalls(listener: CallListener): Unsubscribe;
   changeAppState(appState: AppState): void;
@@ -29,8 +31,9 @@ export function createSimulatedPhone(host: PhoneHost, initialState: Partial<Phon
     appState: 'terminated',
   }));
   const context = { host, state, time: createVirtualTime(host.startTimeMs) };
-  const servicesStore = createStore<Services | null>(() => null);
-  const hardware = createFakeHardware(context, servicesStore.getState);
+  const serviceHostStore = createStore<ServiceHost | null>(() => null);
+  const getServices = (): Services | null => serviceHostStore.getState()?.getState() ?? null;
+  const hardware = createFakeHardware(context, getServices);
   const events = createNanoEvents<{ call: CallListener }>();
   let appProcess: FakeProcess | null = null;
 
@@ -39,7 +42,7 @@ export function createSimulatedPhone(host: PhoneHost, initialState: Partial<Phon
     appProcess = null;
     hardware.gps.resetMode();
     hardware.speaker.output.setState({ sound: null, isVibrating: false });
-    servicesStore.setState(null, true);
+    serviceHostStore.setState(null, true);
     // The host's connection outlives the process, so a transaction that was open is ended here.
     host.sqlDriver.executeStatement('SAVEPOINT termination; ROLLBACK', []).catch(() => undefined);
   }
@@ -47,14 +50,15 @@ export function createSimulatedPhone(host: PhoneHost, initialState: Partial<Phon
   return {
     ...context,
     hardware,
-    servicesStore,
+    serviceHostStore,
+    getServices,
     subscribeToPlatformCalls: (listener) => events.on('call', listener),
     changeAppState(appState) {
       if (appState === 'terminated') terminateApp();
       state.setState({ appState });
       if (appState === 'terminated' || appProcess) return;
       appProcess = createFakeProcess((callName, args) => events.emit('call', callName, args));
-      servicesStore.setState(createServices(hardware.createPlatform(appProcess)), true);
+      serviceHostStore.setState(createServiceHost(hardware.createPlatform(appProcess)), true);
     },
     async waitUntilIdle() {
       await host.yieldControl();

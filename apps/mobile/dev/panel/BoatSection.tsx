@@ -7,7 +7,7 @@ const DEFAULT_RANGE_M = 75;
 
 export function BoatSection({ phone, simulator }: PanelProps): ReactNode {
   const { boat } = phone.state.getState();
-  const watch = phone.servicesStore.getState()?.anchor.store.getState().watch;
+  const watch = phone.getServices()?.anchor.store.getState().watch;
   const [viewCenter, setViewCenter] = useState<Position>(boat);
   const [logError, setLogError] = useState('');
   const center = watch ?? viewCenter;

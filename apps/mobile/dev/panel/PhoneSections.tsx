@@ -22,6 +22,8 @@ const CONDITIONS: Record<
   { [Key in keyof typeof DEFAULT_PHONE_STATE]: [Key, PhoneState[Key]] }[keyof typeof DEFAULT_PHONE_STATE]
 > = {
   'Airplane mode': ['isOnline', false],
+  'Pushes get lost': ['isLosingPushes', true],
+  'Forecast from the real server': ['usesServerForecast', true],
   Charging: ['isCharging', true],
   'Battery optimisation': ['isBatteryOptimized', true],
   'Disk full': ['freeBytes', 0],

@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ServicesContext } from '../hooks/use-services';
 import { VisibilityContext } from '../hooks/use-store';
 import type { Services } from '../services/create-services';
+import type { ServiceHost } from '../services/service-host';
 import { createTheme } from '../ui/theme/theme';
 import { AppShell } from './AppShell';
 import { DisplayProvider } from './DisplayProvider';
@@ -11,7 +12,8 @@ import { DisplayProvider } from './DisplayProvider';
 // Until the theme is known the screen stays black, which cannot spoil night vision.
 const ROOT_STYLE = { flex: 1, backgroundColor: createTheme('night', 1).colors.background };
 
-export function App({ services }: { services: Services }): ReactNode {
+export function App({ serviceHost }: { serviceHost: ServiceHost }): ReactNode {
+  const services = useSyncExternalStore(serviceHost.subscribe, serviceHost.getState);
   const { device } = services.platform;
   const isForeground = useSyncExternalStore(device.subscribeToForeground, device.isForeground);
   const [readyServices, setReadyServices] = useState<Services | null>(null);

@@ -1,38 +1,28 @@
-import { CommonActions, useNavigationContainerRef } from '@react-navigation/native';
+import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
-import { ToolsContext, type Tools } from '../components/tools/use-tools';
+import { ToolsContext } from '../components/tools/use-tools';
 import type { RouteParams } from '../hooks/routes/route-params';
 import { useServices } from '../hooks/use-services';
 import { useStore } from '../hooks/use-store';
 import { ConfirmationContext, type Confirmation } from '../ui/feedback/confirmation';
 import { Layer } from '../ui/layout/Layer';
+import { createTools } from './create-tools';
 import { Navigator } from './Navigator';
 import { AlarmOverlay } from './overlays/AlarmOverlay';
 import { ConfirmationDialog } from './overlays/ConfirmationDialog';
-import { TOOLS } from './tool-registry';
 
 /** Stacks the navigator, the dialog and the ringing alarm, and opens incoming links. */
 export function AppShell(): ReactNode {
-  const { alarms, links, preferences } = useServices();
+  const { account, alarms, links, preferences } = useServices();
   const navigationRef = useNavigationContainerRef<RouteParams>();
   const [routeName, setRouteName] = useState<string>();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const ringingAlarm = useStore(alarms.store, (state) => state.find((alarm) => alarm.isRinging));
   const coveringAlarm = routeName === 'Mob' ? undefined : ringingAlarm;
 
-  const tools = useMemo<Tools>(
-    () => ({
-      tools: TOOLS,
-      openTool(toolId) {
-        const tool = TOOLS.find(({ id }) => id === toolId);
-        if (!tool) return;
-        Keyboard.dismiss();
-        setConfirmation(null);
-        navigationRef.dispatch(CommonActions.navigate(tool.route));
-      },
-    }),
-    [navigationRef],
+  const tools = useMemo(
+    () => createTools({ account, navigationRef, closeDialog: () => setConfirmation(null) }),
+    [account, navigationRef],
   );
 
   const hasAcceptedSafetyNotice = useStore(preferences.hasAcceptedSafetyNotice);

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { DeletionNotice } from '../components/DeletionNotice';
 import { SafetyNoticeText } from '../components/SafetyNoticeText';
 import { Screen } from '../components/screen/Screen';
 import { useAppNavigation } from '../hooks/use-navigation';
@@ -23,6 +24,7 @@ export function SafetyNoticeScreen(): ReactNode {
       title="Skipper Toolbox"
       footer={<Button variant="primary" icon={Check} label="Accept" isFlexible onPress={acceptNotice} />}
     >
+      <DeletionNotice />
       <Column align="center" justify="center" style={{ flexGrow: 1 }}>
         <BoatDrawing sizeDp={200} />
       </Column>

@@ -1,9 +1,15 @@
 import type { ToolDescriptor } from '../components/tools/tool-descriptor';
+import { accountTool } from '../features/account/tool';
 import { anchorAlarmTool } from '../features/anchor-alarm/tool';
 import { anchorageHistoryTool } from '../features/anchorage-history/tool';
 import { mobTool } from '../features/mob/tool';
+import { remoteAnchorTool } from '../features/remote-anchor/tool';
 import { scopeCalculatorTool } from '../features/scope-calculator/tool';
 import { vesselsTool } from '../features/vessels/tool';
+import { LOGBOOK_TOOLS } from './registry/logbook-tools';
+import { NAVIGATION_TOOLS } from './registry/navigation-tools';
+import { TIDE_TOOLS } from './registry/tide-tools';
+import { WEATHER_TOOLS } from './registry/weather-tools';
 
 /** In the order of Home's tiles, the status chips and the Settings sections. */
 export const TOOLS: readonly ToolDescriptor[] = [
@@ -12,4 +18,10 @@ export const TOOLS: readonly ToolDescriptor[] = [
   anchorAlarmTool,
   scopeCalculatorTool,
   anchorageHistoryTool,
+  remoteAnchorTool,
+  ...LOGBOOK_TOOLS,
+  ...TIDE_TOOLS,
+  ...WEATHER_TOOLS,
+  ...NAVIGATION_TOOLS,
+  accountTool,
 ];

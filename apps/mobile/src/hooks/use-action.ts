@@ -1,5 +1,7 @@
 import { InputError } from '@skipper/geo';
 import { useRef, useState } from 'react';
+import { ServerError } from '../platform/server-error';
+import { describeServerError } from '../services/account/server-messages';
 import { useServices } from './use-services';
 
 const SAVE_FAILURE_MESSAGE = 'Not saved. The phone’s storage may be full: free some space and try again.';
@@ -8,7 +10,7 @@ interface Action {
   /** Ignored while an earlier task runs, so a double tap acts once. */
   runAction(task: () => Promise<unknown>): void;
   readonly isRunning: boolean;
-  /** For ErrorBanner: an InputError's own message, or failureMessage. */
+  /** For ErrorBanner: an InputError's own message, the text for a ServerError, or failureMessage. */
   readonly errorMessage: string | null;
 }
 
@@ -16,6 +18,13 @@ export function useAction(failureMessage = SAVE_FAILURE_MESSAGE): Action {
   const { logger } = useServices().platform;
   const [state, setState] = useState<Omit<Action, 'runAction'>>({ isRunning: false, errorMessage: null });
   const isRunningRef = useRef(false);
+
+  function describeError(error: unknown): string {
+    if (error instanceof InputError) return error.message;
+    if (error instanceof ServerError) return describeServerError(error);
+    logger.logError('action failed', error);
+    return failureMessage;
+  }
 
   async function runTask(task: () => Promise<unknown>): Promise<void> {
     if (isRunningRef.current) return;
@@ -25,8 +34,7 @@ export function useAction(failureMessage = SAVE_FAILURE_MESSAGE): Action {
     try {
       await task();
     } catch (error) {
-      if (!(error instanceof InputError)) logger.logError('action failed', error);
-      errorMessage = error instanceof InputError ? error.message : failureMessage;
+      errorMessage = describeError(error);
     }
     isRunningRef.current = false;
     setState({ isRunning: false, errorMessage });

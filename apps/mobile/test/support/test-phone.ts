@@ -33,6 +33,7 @@ export async function startTestPhone(
       listPaths: async () => [...blobs.keys()],
     },
     logger: { logError: (message, error) => loggedErrors.push({ message, error }) },
+    serverUrl: null,
     tileMap: null,
     AdBanner: () => null,
     VideoView: () => null,
@@ -56,7 +57,7 @@ export async function startTestPhone(
     loggedErrors,
     /** The services of the present process. */
     get services() {
-      return phone.servicesStore.getState();
+      return phone.getServices();
     },
     async restartApp() {
       await simulator.setAppState('terminated');

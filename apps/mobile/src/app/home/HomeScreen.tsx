@@ -8,12 +8,14 @@ import { MobButton } from '../../components/screen/MobButton';
 import { ScreenFrame } from '../../components/screen/ScreenFrame';
 import { useActiveVessel } from '../../hooks/use-active-vessel';
 import { useAppNavigation } from '../../hooks/use-navigation';
+import { useIsPremium } from '../../hooks/use-premium';
 import { IconButton } from '../../ui/controls/Button';
 import { Touchable } from '../../ui/controls/Touchable';
 import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Icon } from '../../ui/text/Icon';
 import { Text } from '../../ui/text/Text';
 import { SPACING_DP, TOUCH_TARGET_DP } from '../../ui/theme/tokens';
+import { AdSlot } from './AdSlot';
 import { GpsStatusLine } from './GpsStatusLine';
 import { ToolGrid } from './ToolGrid';
 
@@ -44,6 +46,7 @@ function HomeHeader({ hasMobButton }: { hasMobButton: boolean }): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { marginDp } = useWindowLayout();
+  const isPremium = useIsPremium();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <ScreenFrame header={<HomeHeader hasMobButton={isScrolled} />}>
@@ -58,6 +61,7 @@ export function HomeScreen(): ReactNode {
         <GpsStatusLine />
         <ToolGrid />
       </ScrollView>
+      {!isPremium && <AdSlot />}
     </ScreenFrame>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsPremium } from '../../hooks/use-premium';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Row } from '../../ui/layout/Stack';
 import { ContentWidth, useWindowLayout } from '../../ui/layout/WindowLayout';
@@ -21,7 +22,10 @@ interface ToolTileProps extends TileProps {
   readonly summary?: string;
 }
 
-export function ToolTile({ tool, badge, badgeColor = 'textSecondary', children, summary }: ToolTileProps): ReactNode {
+export function ToolTile({ tool, ...liveProps }: ToolTileProps): ReactNode {
+  const isLocked = !useIsPremium() && tool.isPremium;
+  const content: typeof liveProps = isLocked ? { badge: 'Premium' } : liveProps;
+  const { badge, badgeColor = 'textSecondary', children, summary } = content;
   const { openTool } = useTools();
   const { fontScale } = useTheme();
   const { contentWidthDp } = useWindowLayout();

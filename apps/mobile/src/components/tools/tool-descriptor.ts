@@ -17,6 +17,8 @@ export interface ToolDescriptor {
   readonly icon: IconComponent;
   readonly route: RouteAccepting<undefined>;
   readonly screens: Partial<Record<RouteName, ComponentType>>;
+  /** A free user gets the Premium screen first. For a single action, use requirePremium. */
+  readonly isPremium?: boolean;
   /** A tool with no tile is not listed on Home. */
   readonly tile?: {
     readonly group: (typeof TOOL_GROUPS)[number];

@@ -5,6 +5,10 @@ export interface Tools {
   readonly tools: readonly ToolDescriptor[];
   /** Also works above the navigator. Ignores an unknown id. */
   openTool(toolId: string): void;
+  /** The Premium gate: runs action now for a Premium user, and otherwise after a purchase on the Premium screen. */
+  requirePremium(action: () => void): void;
+  /** For the Premium screen: closes it and runs the action that opened it. */
+  resumeGatedAction(): void;
 }
 
 export const ToolsContext = createContext<Tools | null>(null);

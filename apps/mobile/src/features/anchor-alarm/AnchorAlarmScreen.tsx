@@ -1,19 +1,24 @@
 import { formatClockTime } from '@skipper/geo';
 import Anchor from 'lucide-react-native/icons/anchor';
 import Check from 'lucide-react-native/icons/check';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useState, type ReactNode } from 'react';
 import { MapScreen } from '../../components/screen/MapScreen';
+import { useTools } from '../../components/tools/use-tools';
 import { useAction } from '../../hooks/use-action';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useAppNavigation, useRouteParams } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
+import { useStore } from '../../hooks/use-store';
 import { useTimeZone } from '../../hooks/use-time';
 import { Button } from '../../ui/controls/Button';
 import { useConfirmation } from '../../ui/feedback/confirmation';
 import type { AnchorPlotData } from '../../ui/map/AnchorPlot';
 import { AnchorMap } from './AnchorMap';
+import { DistanceSummary } from './DistanceSummary';
+import { SharePanel } from './SharePanel';
 import { findSwingRadiusM, useAnchorStatus } from './use-anchor-status';
 import { useWatchActions } from './use-watch-actions';
 import { useWatchForm, type WatchForm } from './use-watch-form';
@@ -33,13 +38,17 @@ function previewForm(plotData: AnchorPlotData, { fields, values }: WatchForm): A
 }
 
 export function AnchorAlarmScreen(): ReactNode {
-  const { anchor, anchorReadiness, lifecycle } = useServices();
+  const { anchor, anchorReadiness, lifecycle, remotePublisher } = useServices();
   const navigation = useAppNavigation();
   const preset = useRouteParams<'AnchorAlarm'>()?.preset;
   const timeZone = useTimeZone();
   const requestConfirmation = useConfirmation();
   const { runAction, isRunning, errorMessage } = useAction();
   const [isAdjusting, setIsAdjusting] = useState(false);
+  const { requirePremium } = useTools();
+  const shareAction = useAction();
+  const [isSharePanelOpen, setIsSharePanelOpen] = useState(false);
+  const shownCode = useStore(remotePublisher.store, (state) => (isSharePanelOpen ? state.code : null));
   const status = useAnchorStatus();
   const { watch, isArmed, plotData } = status;
   const form = useWatchForm(watch, preset);
@@ -64,6 +73,25 @@ export function AnchorAlarmScreen(): ReactNode {
     });
   }
 
+  function toggleSharePanel(): void {
+    const startSharing = (): void => shareAction.runAction(remotePublisher.startSharing);
+    setIsSharePanelOpen(shownCode === null);
+    if (remotePublisher.store.getState().code === null) requirePremium(startSharing);
+  }
+
+  function renderPanel(): ReactNode {
+    if (!watch || isEditing) {
+      return <WatchFormPanel status={status} form={form} onApplyOffset={() => runAction(actions.applyOffset)} />;
+    }
+    if (!shownCode) return <WatchPanel status={status} watch={watch} />;
+    return (
+      <>
+        <DistanceSummary status={status} distanceM={status.distanceM} radiusM={watch.radiusM} size="medium" />
+        <SharePanel code={shownCode} runAction={shareAction.runAction} onClose={toggleSharePanel} />
+      </>
+    );
+  }
+
   function renderFooter(): ReactNode {
     const primaryProps = { variant: 'primary', isFlexible: true } as const;
     if (!watch) {
@@ -74,6 +102,14 @@ export function AnchorAlarmScreen(): ReactNode {
       return (
         <>
           <Button icon={SlidersHorizontal} label="Adjust" isFlexible onPress={() => setIsAdjusting(true)} />
+          <Button
+            icon={RadioTower}
+            label="Share remotely"
+            text="Share"
+            isFlexible
+            isDisabled={shareAction.isRunning}
+            onPress={toggleSharePanel}
+          />
           <Button label="End watch" isFlexible onPress={confirmEnd} />
         </>
       );
@@ -99,8 +135,8 @@ export function AnchorAlarmScreen(): ReactNode {
       title="Anchor Alarm"
       subtitle={[watch?.name, armedText].filter(Boolean).join(' · ')}
       sheetHeightDp={SHEET_HEIGHT_DP}
-      contentKey={isEditing ? 'form' : 'watch'}
-      errorMessage={isEditing ? errorMessage : null}
+      contentKey={isEditing ? 'form' : (shownCode ?? 'watch')}
+      errorMessage={isEditing ? errorMessage : shareAction.errorMessage}
       footer={renderFooter()}
       map={
         <AnchorMap
@@ -109,11 +145,7 @@ export function AnchorAlarmScreen(): ReactNode {
         />
       }
     >
-      {watch && !isEditing ? (
-        <WatchPanel status={status} watch={watch} />
-      ) : (
-        <WatchFormPanel status={status} form={form} onApplyOffset={() => runAction(actions.applyOffset)} />
-      )}
+      {renderPanel()}
     </MapScreen>
   );
 }

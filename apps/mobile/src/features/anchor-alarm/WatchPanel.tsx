@@ -13,6 +13,7 @@ import { Caption } from '../../ui/text/Text';
 import { useUnits } from '../../ui/units';
 import { DistanceSummary } from './DistanceSummary';
 import { ReadinessIssues, SoundTest } from './ReadinessPanel';
+import { SharingFault } from './SharePanel';
 import type { AnchorStatus } from './use-anchor-status';
 
 const SHORT_SPAN_MS = 10 * MINUTE_MS;
@@ -53,6 +54,7 @@ export function WatchPanel({ status, watch }: { status: AnchorStatus; watch: Anc
     <>
       <DistanceSummary status={status} distanceM={status.distanceM} radiusM={watch.radiusM} size="large" />
       <ReadinessIssues issues={status.issues} />
+      <SharingFault />
       <DistanceHistory watch={watch} />
       <ReadoutRow
         readouts={[

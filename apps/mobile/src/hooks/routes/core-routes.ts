@@ -18,4 +18,7 @@ export type CoreRoutes = {
   AnchorageHistory: undefined;
   Anchorage: { readonly watchId: string };
   Mob: undefined;
+  RemoteAnchor: undefined;
+  Premium: { readonly isGate: boolean } | undefined;
+  SignIn: undefined;
 };

@@ -21,6 +21,8 @@ export interface NotificationService {
   showNotification(notification: ToolNotification): void;
   scheduleNotification(notification: ToolNotification, delayMs: number): void;
   cancelNotification(id: string): void;
+  /** Resolves when the calls made so far have ended. */
+  flushNotifications(): Promise<void>;
   /** Responses are delivered once the services have loaded their state. */
   readonly subscribeToResponses: Subscribe<NotificationResponse>;
 }
@@ -50,6 +52,7 @@ export function createNotificationService(dependencies: {
   );
   return {
     cancelNotification,
+    flushNotifications: () => enqueueCall('flushNotifications', () => Promise.resolve()),
     subscribeToResponses: responses.addListener,
     showNotification(notification) {
       void enqueueCall(`showNotification id=${notification.id}`, () => scheduler.showNotification(notification));

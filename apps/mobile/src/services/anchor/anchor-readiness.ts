@@ -88,7 +88,7 @@ export function createAnchorReadiness(
     store,
     checkReadiness: () => checkReadiness(),
     async requestArming() {
-      for (const name of REQUIRED_PERMISSIONS) if (!(await permissions.requestPermission(name))) break;
+      await permissions.requestAlarmPermissions();
       await checkReadiness(true);
       if (!store.getState().some((issue) => issue.isBlocking)) anchor.armWatch();
       return isArmed();

@@ -11,6 +11,8 @@ export interface PermissionService {
   readonly store: ReadonlyStore<PermissionStatuses>;
   /** Prompts unless the permission is granted, and returns whether it is. Never rejects. */
   requestPermission(name: PermissionName): Promise<boolean>;
+  /** Asks for what a monitor needs to run and to ring with the screen off. */
+  requestAlarmPermissions(): Promise<void>;
   refreshStatuses(): Promise<void>;
 }
 
@@ -32,12 +34,19 @@ export function createPermissionService(platform: Platform, lifecycle: Lifecycle
     await Promise.all(PERMISSION_NAMES.map((name) => updateStatus(name, 'getStatus')));
   }
 
+  async function requestPermission(name: PermissionName): Promise<boolean> {
+    return (await updateStatus(name, 'getStatus')) || updateStatus(name, 'requestPermission');
+  }
+
   lifecycle.addCleanup(device.subscribeToForeground(() => void refreshStatuses()));
   void refreshStatuses();
   return {
     store,
     refreshStatuses,
-    requestPermission: async (name) =>
-      (await updateStatus(name, 'getStatus')) || updateStatus(name, 'requestPermission'),
+    requestPermission,
+    async requestAlarmPermissions() {
+      if (await requestPermission('location')) await requestPermission('backgroundLocation');
+      await requestPermission('notifications');
+    },
   };
 }

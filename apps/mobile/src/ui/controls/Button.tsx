@@ -56,7 +56,7 @@ export function Button(props: ButtonProps): ReactNode {
     minHeight: TOUCH_TARGET_DP[size],
     minWidth: TOUCH_TARGET_DP[size],
     maxWidth: '100%',
-    paddingHorizontal: SPACING_DP.md,
+    paddingHorizontal: SPACING_DP[isFlexible ? 'sm' : 'md'],
     paddingVertical: SPACING_DP.xs,
     borderRadius: CORNER_RADIUS_DP[size === 'minimum' ? 'control' : 'card'],
     borderWidth: border && STROKE_WIDTH_DP[variant === 'primary' ? 'series' : 'grid'],

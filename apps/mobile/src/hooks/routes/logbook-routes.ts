@@ -1,0 +1,1 @@
+export type LogbookRoutes = Record<never, never>;

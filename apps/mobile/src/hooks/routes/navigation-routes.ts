@@ -1,0 +1,1 @@
+export type NavigationRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TideRoutes = Record<never, never>;

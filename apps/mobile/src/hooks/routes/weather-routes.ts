@@ -1,0 +1,1 @@
+export type WeatherRoutes = Record<never, never>;
