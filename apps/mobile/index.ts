@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/app/App';
 import { createNativePlatform } from './src/platform/native/create-native-platform';
-import { createServices } from './src/services/create-services';
+import { createServiceHost } from './src/services/service-host';
 
 // The services start outside React, because a background launch evaluates this file without mounting a component.
-const services = createServices(createNativePlatform());
+const serviceHost = createServiceHost(createNativePlatform());
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { serviceHost }));

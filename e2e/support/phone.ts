@@ -2,6 +2,8 @@ import type { Browser, Page } from '@playwright/test';
 import type { PhoneState } from '../../apps/mobile/dev/fakes/phone-state';
 import type { Simulator } from '../../apps/mobile/dev/fakes/simulator';
 
+export const DEFAULT_TIME = '2027-06-09T18:42:00Z';
+
 export interface PhoneOptions {
   /** ISO 8601. The phone's clock stands still except in advanceTime, unless timeRate is set. */
   time?: string;
@@ -66,7 +68,7 @@ function createPhone(page: Page) {
 
 /** Opens the development page as one phone. Uncaught errors and requests beyond loopback are appended to faults. */
 export async function launchPhone(browser: Browser, pageUrl: string, faults: string[], options: PhoneOptions = {}) {
-  const { time = '2027-06-09T18:42:00Z', timeRate = 0, viewport = { width: 390, height: 780 }, serverUrl } = options;
+  const { time = DEFAULT_TIME, timeRate = 0, viewport = { width: 390, height: 780 }, serverUrl } = options;
   const page = await browser.newPage({ viewport, colorScheme: options.colorScheme });
   page.on('pageerror', (error) => faults.push(String(error.stack)));
   page.on('console', (message) => {

@@ -1,4 +1,7 @@
+import { ANCHOR, emitFixesAt } from '../../apps/mobile/test/support/anchoring';
 import type { Phone } from './phone';
+
+export { ANCHOR, emitFixesAt };
 
 const TEST_VESSEL = {
   Name: 'Halcyon',
@@ -16,4 +19,13 @@ export async function addVessel(phone: Phone, fields: Record<string, string> = T
   await phone.tapButtons('Save');
   await phone.getButton('Add vessel').waitFor();
   await phone.tapButtons('Back');
+}
+
+/** Arms a 40 m circle, starting on Home and ending on the Anchor Alarm screen. */
+export async function armAlarm(phone: Phone, anchor = ANCHOR) {
+  await phone.simulator.emitFix({ ...anchor, accuracyM: 5 });
+  await phone.tapButtons('Anchor Alarm', 'Drop anchor here');
+  await phone.fillFields({ Radius: '40' });
+  await phone.tapButtons('Arm');
+  await phone.getButton('End watch').waitFor();
 }

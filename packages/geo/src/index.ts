@@ -12,6 +12,7 @@ export * from './parsing/clock-time';
 export * from './parsing/coordinates/parse-coordinates';
 export * from './parsing/date';
 export * from './parsing/quantities';
+export * from './search-text';
 export { addDays, getDayRange, getIsoDate, MONTH_NAMES, roundToMinuteMs } from './time/calendar';
 export * from './time/utc-offset';
 export type * from './types';

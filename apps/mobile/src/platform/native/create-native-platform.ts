@@ -1,3 +1,4 @@
+import { fetch } from 'expo/fetch';
 import * as battery from 'expo-battery';
 import { randomUUID } from 'expo-crypto';
 import * as fileSystem from 'expo-file-system';
@@ -9,6 +10,8 @@ import * as secureStore from 'expo-secure-store';
 import * as sqlite from 'expo-sqlite';
 import * as taskManager from 'expo-task-manager';
 import { AppState, Dimensions, Linking, Platform as System, Share, Vibration } from 'react-native';
+import { createApiClient } from '../http/api-client';
+import { createServerClients } from '../http/server-clients';
 import type { Logger } from '../logger';
 import type { Platform } from '../platform';
 import { createNativeAds } from './ads';
@@ -99,10 +102,12 @@ export function createNativePlatform(): Platform {
   const androidApiLevel = System.OS === 'android' ? System.Version : null;
   const { clock, createLocationSession, notificationScheduler, pushReceiver, soundPlayer, systemSettings } =
     androidApiLevel === null ? createIosAdapters(logger) : createAndroidAdapters(logger);
-  const { adUnitIds, mapAttribution, mapStyleUrl, premiumProduct } = BUILD_SETTINGS;
+  const { adUnitIds, mapAttribution, mapStyleUrl, premiumProduct, serverUrl } = BUILD_SETTINGS;
   const foregroundState = createForegroundState(AppState);
   const getLocale = (): string => new Intl.DateTimeFormat().resolvedOptions().locale;
+  const apiClient = createApiClient({ serverUrl, fetch, clock }, createNativeSecretStore(secureStore));
   return {
+    ...createServerClients(apiClient, createNativeStoreBilling(loadPurchases, premiumProduct)),
     ads: createNativeAds(loadAds, adUnitIds[systemSettings.os], logger),
     alarmPlayer: { ...soundPlayer, ...createVibrator(Vibration) },
     audio: createNativeAudio(loadAudio, clock, systemSettings.os),
@@ -133,10 +138,8 @@ export function createNativePlatform(): Platform {
     }),
     pressureSensor: createNativePressureSensor(loadSensors),
     pushReceiver,
-    secretStore: createNativeSecretStore(secureStore),
     sharing: createNativeSharing({ linking: Linking, loadClipboard, loadSharing, share: Share }),
     sqlDriver: createNativeSqlDriver(sqlite),
-    storeBilling: createNativeStoreBilling(loadPurchases, premiumProduct),
     tcpClient: createNativeTcpClient(loadTcpSocket),
     tileMap: mapStyleUrl === null ? null : createNativeTileMap(loadMapLibre, mapStyleUrl, mapAttribution),
     transcriber: createNativeTranscriber({ androidApiLevel, clock, getLocale, loadSpeechRecognition, logger }),

@@ -85,7 +85,7 @@ export function startStatusPoster(
 
   // Deferred, so that the store updates and the event of one alarm cause one post.
   const handleChange = (): void =>
-    void Promise.resolve().then(() => summarizeStatus() === postedSummary || postStatus());
+    void Promise.resolve().then(() => (summarizeStatus() === postedSummary ? undefined : postStatus()));
   const subscriptions = [
     alarms.store.subscribe(handleChange),
     anchor.store.subscribe((state, previous) => (state.watch !== previous.watch || !previous.fix) && handleChange()),
