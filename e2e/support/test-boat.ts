@@ -1,4 +1,4 @@
-import { ANCHOR, emitFixesAt } from '../../apps/mobile/test/support/anchoring';
+import { ANCHOR, emitFixesAt } from '../../test-support/anchoring';
 import type { Phone } from './phone';
 
 export { ANCHOR, emitFixesAt };
