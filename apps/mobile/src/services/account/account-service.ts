@@ -15,6 +15,8 @@ const storedAccountSchema = v.object({
   entitlement: v.nullable(entitlementSchema),
   /** The store has a payment that the server has not yet accepted. */
   isActivationPending: v.boolean(),
+  /** Set before the payment sheet opens, so that a payment is found even if the process dies during it. */
+  hasOpenedStore: v.boolean(),
 });
 
 type StoredAccount = v.InferOutput<typeof storedAccountSchema>;
@@ -45,7 +47,7 @@ export function createAccountService(
     key: 'account',
     scope: 'device',
     schema: storedAccountSchema,
-    defaultValue: { email: null, entitlement: null, isActivationPending: false },
+    defaultValue: { email: null, entitlement: null, isActivationPending: false, hasOpenedStore: false },
     description: 'account',
   });
 
@@ -86,6 +88,9 @@ export function createAccountService(
   const refreshAccount = createRepeatingTask(lifecycle, 'refreshAccount', async () => {
     lastRefreshMs = clock.getTimeMs();
     updateState();
+    // After "Delete my data", a purchase that the store still lists must not create a new account by itself.
+    const { entitlement, isActivationPending, hasOpenedStore } = storedAccount.getState();
+    if (!entitlement && !isActivationPending && !hasOpenedStore) return null;
     const result = await applyPurchase(purchaseProvider.restorePurchases({ shouldSynchronize: false })).catch(
       () => null,
     );
@@ -109,8 +114,12 @@ export function createAccountService(
     store,
     refreshAccount,
     async purchasePremium() {
+      updateAccount({ hasOpenedStore: true });
       const result = await applyPurchase(purchaseProvider.purchasePremium());
-      if (result === 'activation-failed') clock.startTimer(() => void refreshAccount(), ACTIVATION_RETRY_DELAY_MS);
+      clock.startTimer(
+        () => void refreshAccount(),
+        result === 'activated' ? REFRESH_INTERVAL_MS : ACTIVATION_RETRY_DELAY_MS,
+      );
       return result;
     },
     restorePurchases: () =>
