@@ -44,7 +44,7 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions =
   const serverConfig = parseServerConfig({
     PORT: '0',
     LOG_LEVEL: 'warn',
-    DATABASE_POOL_SIZE: '4',
+    DATABASE_POOL_SIZE: '3',
     ...options.environment,
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',

@@ -21,9 +21,9 @@ export async function startServer(
   dependencies: ServerDependencies,
   extendApp?: (app: FastifyInstance, context: ServerContext) => void,
 ): Promise<RunningServer> {
-  const { DATABASE_URL, HOST, PORT } = dependencies.serverConfig;
+  const { HOST, PORT } = dependencies.serverConfig;
   const database = await openDatabase(dependencies);
-  const jobQueue = await openJobQueue(DATABASE_URL, dependencies.logger);
+  const jobQueue = await openJobQueue(dependencies.serverConfig, dependencies.logger);
   const context = { ...dependencies, database, jobQueue };
   const app = buildApp(context);
   extendApp?.(app, context);

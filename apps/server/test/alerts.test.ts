@@ -175,3 +175,23 @@ test('/dev/pushes waits for a push, and keeps pushes until the phone polls', asy
   await readPushes(receiver);
   expect((await pollPushes({ cursor: first.cursor })).pushes).toMatchObject([{ title: 'Boat phone silent' }]);
 });
+
+test('concurrent posts reach their own receivers, and a locked or refused session delays no other', async () => {
+  const [lockedWatch, ...watches] = await Promise.all(Array.from({ length: 5 }, () => createWatch(server)));
+  const createPost = (distanceM) => ({
+    ...DRAGGING_FIX,
+    alarms: [{ alarmId: `${distanceM}`, cause: 'anchor_drag', distanceM }],
+  });
+  const readDistances = async ({ receiver }) => (await readPushes(receiver)).map((push) => push.data.distanceM).sort();
+  const transaction = await server.context.database.transaction();
+  await transaction('remote_sessions').where(lockedWatch.params).forUpdate();
+  const lockedPost = lockedWatch.postFix(createPost(99));
+  const [refusedResponse] = await Promise.all([
+    watches[0].receiver.sendRequest('postFix', { params: watches[0].params, body: createPost(98) }),
+    ...watches.flatMap(({ postFix }, index) => [postFix(createPost(10 + index)), postFix(createPost(20 + index))]),
+  ]).finally(() => transaction.commit());
+  await lockedPost;
+  expect(refusedResponse.errorCode).toBe('not_owner');
+  for (const [index, watch] of watches.entries()) expect(await readDistances(watch)).toEqual([10 + index, 20 + index]);
+  expect(await readDistances(lockedWatch)).toEqual([99]);
+});

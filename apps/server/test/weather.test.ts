@@ -38,7 +38,7 @@ beforeAll(async () => {
 test('a tile survives compression whatever its values are', () => {
   const length = STEPS_PER_SEGMENT * VALUES_PER_STEP;
   const property = fc.property(fc.int16Array({ minLength: length, maxLength: length }), (values) => {
-    expect(decompressTile(compressTile(values)).join()).toBe(values.join());
+    expect(decompressTile([compressTile(values)]).join()).toBe(values.join());
   });
   fc.assert(property, { numRuns: 20 });
 });

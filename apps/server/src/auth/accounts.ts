@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Account, Credentials } from '@skipper/api';
 import type { Caller, ServerContext } from '../context';
+import { createBatchedFunction } from '../database/batch';
 import { queryRow, queryRows } from '../database/query';
 import { ApiError } from '../errors';
 import { consumeRateLimit } from '../http/rate-limits';
@@ -25,14 +26,20 @@ export async function createAnonymousAccount(context: ServerContext, ipAddress: 
   return { uid, token };
 }
 
+const findPhone = createBatchedFunction(async ({ database }, tokenHashes: readonly Buffer[]) => {
+  const rows = await queryRows<{ phone: { id: string; uid: string } | null }>(
+    database,
+    `SELECT (SELECT json_build_object('id', id, 'uid', uid) FROM phones WHERE token_hash = token.hash) AS phone
+     FROM unnest(CAST(:tokenHashes AS bytea[])) WITH ORDINALITY AS token (hash, number) ORDER BY number`,
+    { tokenHashes: [...tokenHashes] },
+  );
+  return rows.map((row) => row.phone);
+}, setImmediate);
+
 export async function authenticateCaller(context: ServerContext, authorizationHeader = ''): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(authorizationHeader)?.[1];
   if (!token) throw createUnauthorizedError();
-  const [phone] = await queryRows<{ id: string; uid: string }>(
-    context.database,
-    'SELECT id, uid FROM phones WHERE token_hash = :tokenHash',
-    { tokenHash: hashToken(token) },
-  );
+  const phone = await findPhone(context, hashToken(token));
   if (!phone) throw createUnauthorizedError();
   return { uid: phone.uid, phoneId: phone.id, token };
 }

@@ -2,6 +2,7 @@ import knex, { type Knex } from 'knex';
 import { migrationSource } from '../../migrations';
 import type { ServerDependencies } from '../context';
 import { getErrorCode, StartupError } from '../errors';
+import { QUERY_TIMEOUT_MS } from './query';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -27,38 +28,44 @@ export function createConnectionError(databaseUrl: string, error: unknown): Star
   );
 }
 
-/** Connects to DATABASE_URL and applies the pending migrations. */
-export async function openDatabase({
-  serverConfig,
-  logger,
-}: Pick<ServerDependencies, 'serverConfig' | 'logger'>): Promise<Knex> {
+type DatabaseDependencies = Pick<ServerDependencies, 'serverConfig' | 'logger'>;
+
+function createPool({ serverConfig, logger }: DatabaseDependencies, queryTimeoutMs?: number): Knex {
   // knex's own log text can quote a statement's values, so only the event is logged.
-  const logPoolEvent = (): void => logger.warn('database connection failed');
-  const database = knex({
+  const logPoolEvent = (): void => logger.warn('database operation failed');
+  return knex({
     client: 'pg',
     connection: {
       connectionString: serverConfig.DATABASE_URL,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: queryTimeoutMs,
     },
     pool: { min: 0, max: serverConfig.DATABASE_POOL_SIZE },
     acquireConnectionTimeout: 2 * CONNECTION_TIMEOUT_MS,
     compileSqlOnError: false,
     log: { warn: logPoolEvent, error: logPoolEvent },
   });
+}
+
+async function migrateDatabase(dependencies: DatabaseDependencies): Promise<void> {
+  const database = createPool(dependencies);
   try {
     await database.raw('SELECT 1').catch((error: unknown) => {
-      throw createConnectionError(serverConfig.DATABASE_URL, error);
+      throw createConnectionError(dependencies.serverConfig.DATABASE_URL, error);
     });
     // knex's migration lock fails instead of waiting, so processes that start together queue on an advisory lock.
     await database.transaction(async (transaction) => {
       await transaction.raw("SELECT pg_advisory_xact_lock(hashtext('skipper-migrations'))");
       await transaction.migrate.latest({ migrationSource });
     });
-    return database;
-  } catch (error) {
+  } finally {
     await database.destroy();
-    throw error;
   }
+}
+
+/** Applies the pending migrations, and returns a pool on which every statement has a timeout. */
+export async function openDatabase(dependencies: DatabaseDependencies): Promise<Knex> {
+  await migrateDatabase(dependencies);
+  // The timeout of queryRows must expire first, because only that one discards the connection.
+  return createPool(dependencies, QUERY_TIMEOUT_MS + 1000);
 }

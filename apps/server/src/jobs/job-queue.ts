@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { PgBoss, type Queue } from 'pg-boss';
 import type { Logger } from 'pino';
+import type { ServerConfig } from '../config';
 import { QUERY_TIMEOUT_MS } from '../database/query';
 
 export const PUSH_RETRY_LIMIT = 3;
@@ -36,9 +37,13 @@ export interface JobQueue {
   readonly commitEvents: EventEmitter;
 }
 
-export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+export async function openJobQueue(serverConfig: ServerConfig, logger: Logger): Promise<JobQueue> {
   // pg-boss passes these to its pg.Pool.
-  const poolOptions = { connectionString: databaseUrl, max: 4, query_timeout: QUERY_TIMEOUT_MS };
+  const poolOptions = {
+    connectionString: serverConfig.DATABASE_URL,
+    max: Math.min(4, Math.ceil((serverConfig.DATABASE_POOL_SIZE + 1) / 2)),
+    query_timeout: QUERY_TIMEOUT_MS,
+  };
   const boss = new PgBoss({
     ...poolOptions,
     superviseIntervalSeconds: 2,

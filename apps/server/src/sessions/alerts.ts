@@ -76,30 +76,28 @@ export async function raiseServerAlerts(
  */
 export async function raiseBoatAlerts(
   context: TransactionContext,
-  sessionId: string,
-  alarms: readonly BoatAlarm[],
-  defaultDistanceM: number | null,
+  alarms: readonly (BoatAlarm & { sessionId: string })[],
 ): Promise<void> {
   const nowMs = context.clock.getTimeMs();
   const rows = alarms.map((alarm) => ({
+    session_id: alarm.sessionId,
     type: alarm.cause,
     alarm_id: alarm.alarmId,
-    distance_m: alarm.distanceM ?? defaultDistanceM,
+    distance_m: alarm.distanceM,
     raised_at: new Date(nowMs - alarm.ageMs),
     is_ringing: alarm.isActive && !alarm.isAcknowledged,
   }));
   const alerts = await queryRows<{ id: string }>(
     context.database,
     `WITH posted AS (
-       SELECT * FROM jsonb_to_recordset(:rows)
-         AS alarm (type text, alarm_id text, distance_m double precision, raised_at timestamptz, is_ringing boolean)
+       SELECT * FROM jsonb_to_recordset(:rows) AS alarm (
+         session_id uuid, type text, alarm_id text, distance_m double precision, raised_at timestamptz, is_ringing boolean)
      ), inserted AS (
        INSERT INTO alerts (session_id, type, alarm_id, distance_m, raised_at)
-       SELECT :sessionId, type, alarm_id, distance_m, raised_at FROM posted ON CONFLICT DO NOTHING RETURNING id
+       SELECT session_id, type, alarm_id, distance_m, raised_at FROM posted ON CONFLICT DO NOTHING RETURNING id
      )
-     SELECT id FROM inserted
-     UNION SELECT id FROM alerts JOIN posted USING (type, alarm_id) WHERE session_id = :sessionId AND is_ringing`,
-    { sessionId, rows: JSON.stringify(rows) },
+     SELECT id FROM inserted UNION SELECT id FROM alerts JOIN posted USING (session_id, type, alarm_id) WHERE is_ringing`,
+    { rows: JSON.stringify(rows) },
   );
   const alertIds = alerts.map((alert) => alert.id);
   await deliverAlerts(context, alertIds);

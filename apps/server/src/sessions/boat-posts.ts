@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { BoatAlarm, EndpointRequest } from '@skipper/api';
-import { runTransaction, type Caller, type ServerContext } from '../context';
+import { runTransaction, type Caller, type ServerContext, type TransactionContext } from '../context';
+import { createBatchedFunction } from '../database/batch';
 import { queryRows } from '../database/query';
+import { ApiError } from '../errors';
 import { raiseBoatAlerts } from './alerts';
 import { endSession } from './lifecycle';
 import {
@@ -9,12 +11,20 @@ import {
   assertOwner,
   computeAnchorDistanceM,
   lockSession,
-  readSession,
   type BoatReport,
   type SessionRow,
 } from './session-rows';
 
+const BATCH_WINDOW_MS = 10;
+
+type SavedSession = Pick<SessionRow, 'id' | 'report'>;
 type BoatPost = EndpointRequest<'postFix'>['body'] | EndpointRequest<'postStatus'>['body'];
+
+interface PostRequest {
+  readonly caller: Caller;
+  readonly code: string;
+  readonly post: BoatPost;
+}
 
 /** An undefined value is absent from the JSON, so the stored value is kept; null replaces it. */
 function buildReport(post: BoatPost, nowMs: number): BoatReport {
@@ -50,37 +60,74 @@ function convertShortFormAlarm(post: BoatPost, session: SessionRow): BoatAlarm {
   };
 }
 
-async function savePost(
-  context: ServerContext,
-  caller: Caller,
-  code: string,
-  post: BoatPost,
-): Promise<Pick<SessionRow, 'id' | 'report'>> {
-  const nowMs = context.clock.getTimeMs();
-  const [session] = await queryRows<Pick<SessionRow, 'id' | 'report'>>(
-    context.database,
-    `UPDATE remote_sessions
-     SET state = :state, report = report || :report, alarms = :alarms, updated_at = :now, stale_at = NULL
-     WHERE code = :code AND state <> 'ended'
-       AND (owner_phone_id = :phoneId OR (SELECT uid FROM phones WHERE phones.id = owner_phone_id) = :uid)
-     RETURNING id, report`,
-    {
+/**
+ * Saves posts with one statement, and returns the session of each. An item is undefined when the post was not saved:
+ * the caller owns no open session with its code, another transaction has locked the session, or an earlier item has
+ * the same code. The statement never waits for a lock, so one boat cannot delay the others.
+ */
+async function savePosts(
+  { database, clock }: ServerContext,
+  requests: readonly PostRequest[],
+): Promise<(SavedSession | undefined)[]> {
+  const nowMs = clock.getTimeMs();
+  const rows = requests
+    .map(({ caller, code, post }, index) => ({
+      index,
       code,
       uid: caller.uid,
-      phoneId: caller.phoneId,
+      phone_id: caller.phoneId,
       state: post.state,
-      report: JSON.stringify(buildReport(post, nowMs)),
-      alarms: JSON.stringify(post.alarms ?? []),
-      now: new Date(nowMs),
-    },
+      report: buildReport(post, nowMs),
+      alarms: post.alarms ?? [],
+    }))
+    .filter(({ code, index }) => requests.findIndex((request) => request.code === code) === index);
+  // The ANY condition is redundant, but makes the planner use the primary key instead of a sequential scan.
+  const sessions = await queryRows<SavedSession & { index: number }>(
+    database,
+    `WITH post AS (
+       SELECT input.*, owned.id FROM jsonb_to_recordset(:rows)
+         AS input (index integer, code text, uid uuid, phone_id uuid, state text, report jsonb, alarms jsonb),
+       LATERAL (
+         SELECT id FROM remote_sessions WHERE code = input.code AND state <> 'ended'
+           AND (owner_phone_id = input.phone_id OR (SELECT uid FROM phones WHERE id = owner_phone_id) = input.uid)
+         FOR NO KEY UPDATE SKIP LOCKED) AS owned
+     )
+     UPDATE remote_sessions AS session
+     SET state = post.state, report = session.report || post.report, alarms = post.alarms, updated_at = :now, stale_at = NULL
+     FROM post WHERE session.id = post.id AND session.id = ANY(ARRAY(SELECT id FROM post))
+     RETURNING post.index, session.id, session.report`,
+    { rows: JSON.stringify(rows), now: new Date(nowMs) },
   );
-  if (session) return session;
-  const refusedSession = await readSession(context, caller, code);
-  assertOwner(refusedSession);
-  assertOpen(refusedSession);
-  // The caller became an owner between the two statements.
-  return savePost(context, caller, code, post);
+  const sessionByIndex = new Map(sessions.map((session) => [session.index, session]));
+  return requests.map((_, index) => sessionByIndex.get(index));
 }
+
+async function savePostsAndRaiseAlerts(
+  context: TransactionContext,
+  requests: readonly PostRequest[],
+): Promise<(SavedSession | undefined)[]> {
+  const sessions = await savePosts(context, requests);
+  const alarms = requests.flatMap(({ post }, index) => {
+    const session = sessions[index];
+    if (!session || !post.alarms) return [];
+    const distanceM = computeAnchorDistanceM(session.report);
+    return post.alarms.map((alarm) => ({ ...alarm, sessionId: session.id, distanceM: alarm.distanceM ?? distanceM }));
+  });
+  await raiseBoatAlerts(context, alarms);
+  return sessions;
+}
+
+const scheduleBatch = (dispatchBatch: () => void): void => void setTimeout(dispatchBatch, BATCH_WINDOW_MS);
+const saveRoutinePost = createBatchedFunction(savePosts, scheduleBatch);
+const saveAlarmPost = createBatchedFunction(
+  (serverContext, requests: readonly PostRequest[]) =>
+    runTransaction(serverContext, (context) => savePostsAndRaiseAlerts(context, requests)).catch((err: unknown) => {
+      // The cause can be one boat's, so each post is then tried alone.
+      serverContext.logger.warn({ err }, 'batch of alarm posts failed');
+      return requests.map(() => undefined);
+    }),
+  scheduleBatch,
+);
 
 export async function recordPost(
   serverContext: ServerContext,
@@ -89,16 +136,17 @@ export async function recordPost(
   post: BoatPost,
 ): Promise<void> {
   if (post.state === 'ended') return endSession(serverContext, caller, code);
-  if (post.state !== 'alarming' && !post.alarms?.length && !post.alarmId && !post.alarmCause) {
-    // A post with no alarm, by far the most frequent request, is one statement.
-    await savePost(serverContext, caller, code, post);
-    return;
-  }
+  const hasAlarmList = Boolean(post.alarms?.length);
+  const hasShortFormAlarm = !hasAlarmList && (post.state === 'alarming' || Boolean(post.alarmId ?? post.alarmCause));
+  const saveInBatch = hasAlarmList ? saveAlarmPost : saveRoutinePost;
+  if (!hasShortFormAlarm && (await saveInBatch(serverContext, { caller, code, post }))) return;
+
   await runTransaction(serverContext, async (context) => {
-    const alarms = post.alarms?.length
-      ? post.alarms
-      : [convertShortFormAlarm(post, await lockSession(context, caller, code))];
-    const { id, report } = await savePost(context, caller, code, { ...post, alarms });
-    await raiseBoatAlerts(context, id, alarms, computeAnchorDistanceM(report));
+    const session = await lockSession(context, caller, code);
+    assertOwner(session);
+    assertOpen(session);
+    const alarms = hasShortFormAlarm ? [convertShortFormAlarm(post, session)] : post.alarms;
+    const [savedSession] = await savePostsAndRaiseAlerts(context, [{ caller, code, post: { ...post, alarms } }]);
+    if (!savedSession) throw new ApiError('not_owner', "the session's owner changed during the request");
   });
 }

@@ -30,6 +30,10 @@ const TILE_SIZE = 4;
 const POINTS_PER_TILE = TILE_SIZE * TILE_SIZE;
 export const VALUES_PER_STEP = FORECAST_FIELDS.length * POINTS_PER_TILE;
 
+/** A segment of a tile is 3,584 bytes. Buffers no larger than it needs make each zlib call cheaper. */
+const WINDOW_BITS = 12;
+const OUTPUT_CHUNK_SIZE = 3648;
+
 /** The grid is global, with square cells. Row 0 is the North Pole, and column 0 is the prime meridian. */
 export const computeRowCount = (columnCount: number): number => columnCount / 2 + 1;
 
@@ -88,18 +92,24 @@ export function compressTile(values: Int16Array): Buffer {
   }
   return deflateRawSync(bytes, {
     strategy: constants.Z_RLE,
-    windowBits: 12,
+    windowBits: WINDOW_BITS,
     memLevel: 6,
-    chunkSize: bytes.length + 64,
+    chunkSize: OUTPUT_CHUNK_SIZE,
   });
 }
 
-export function decompressTile(data: Buffer): Int16Array {
-  const bytes = inflateRawSync(data, { chunkSize: 2 * STEPS_PER_SEGMENT * VALUES_PER_STEP + 64 });
-  const values = new Int16Array(bytes.length / 2);
-  for (let index = 0; index < values.length; index++) {
-    const zigzagError = bytes[index]! | (bytes[values.length + index]! << 8);
-    values[index] = predictValue(values, index) + ((zigzagError >> 1) ^ -(zigzagError & 1));
+/** Returns the values of a tile's consecutive segments, each of which is one result of compressTile. */
+export function decompressTile(segments: readonly Buffer[]): Int16Array {
+  const segmentLength = STEPS_PER_SEGMENT * VALUES_PER_STEP;
+  const tileValues = new Int16Array(segments.length * segmentLength);
+  for (const [segmentIndex, segment] of segments.entries()) {
+    const bytes = inflateRawSync(segment, { windowBits: WINDOW_BITS, chunkSize: OUTPUT_CHUNK_SIZE });
+    const valueCount = bytes.length >> 1;
+    const values = tileValues.subarray(segmentIndex * segmentLength);
+    for (let index = 0; index < valueCount; index++) {
+      const zigzagError = bytes[index]! | (bytes[valueCount + index]! << 8);
+      values[index] = predictValue(values, index) + ((zigzagError >> 1) ^ ((zigzagError << 31) >> 31));
+    }
   }
-  return values;
+  return tileValues;
 }

@@ -16,6 +16,14 @@ export interface ForecastRun {
 
 const getPartitionName = (runId: number): string => `forecast_tiles_${runId}`;
 
+/** Reads queue behind a waiting schema change, during a backup for example, and would occupy the whole pool. */
+function changePartitions<Result>(database: Knex, operation: (transaction: Knex) => Promise<Result>): Promise<Result> {
+  return database.transaction(async (transaction) => {
+    await transaction.raw("SET LOCAL lock_timeout = '2s'");
+    return operation(transaction);
+  });
+}
+
 export async function findNewestCompleteRun(database: Knex): Promise<ForecastRun | undefined> {
   const [run] = await queryRows<ForecastRun>(
     database,
@@ -29,7 +37,7 @@ export function createRun(
   database: Knex,
   bindings: { runAt: Date; columnCount: number; stepCount: number },
 ): Promise<ForecastRun> {
-  return database.transaction(async (transaction) => {
+  return changePartitions(database, async (transaction) => {
     const run = await queryRow<ForecastRun>(
       transaction,
       'INSERT INTO forecast_runs (run_at, column_count, step_count) VALUES (:runAt, :columnCount, :stepCount) RETURNING *',
@@ -44,7 +52,7 @@ export function createRun(
 
 /** Drops the runs that a complete one replaces, and the incomplete ones that are too old or have another stepCount. */
 export async function dropObsoleteRuns(database: Knex, oldestRunAt: Date, stepCount: number): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await changePartitions(database, async (transaction) => {
     const runs = await queryRows<{ id: number }>(
       transaction,
       `DELETE FROM forecast_runs

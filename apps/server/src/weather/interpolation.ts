@@ -1,8 +1,7 @@
-import { formatForecastTime, type WeatherResponse } from '@skipper/api';
+import type { WeatherResponse } from '@skipper/api';
 import {
   convertDegreesToRadians,
   convertRadiansToDegrees,
-  HOUR_MS,
   KNOTS_PER_SPEED_UNIT,
   normalizeBearingDeg,
   roundNumber,
@@ -10,6 +9,7 @@ import {
 } from '@skipper/geo';
 import {
   computeRowCount,
+  computeValueIndex,
   FORECAST_FIELDS,
   locateGridPoint,
   MISSING_VALUE,
@@ -21,7 +21,9 @@ import {
 const COASTAL_RADIUS_CELLS = 1.5;
 const PASCALS_PER_HPA = 100;
 
-export interface WeightedPoint {
+type Transform = (value: number) => number;
+
+interface WeightedPoint {
   readonly tileIndex: number;
   readonly pointIndex: number;
   readonly weight: number;
@@ -33,15 +35,6 @@ interface Neighborhood {
   /** The points within COASTAL_RADIUS_CELLS, corners included, weighted by inverse squared distance. */
   readonly nearbyPoints: WeightedPoint[];
 }
-
-/** Returns the stored integer of one point at one step. */
-type ReadValue = (point: WeightedPoint, stepIndex: number, fieldIndex: number) => number;
-
-/** One step at one position, in SI units. NaN is missing. */
-type StepSample = Record<
-  'windU' | 'windV' | 'windGust' | 'pressureMsl' | 'waveHeight' | 'wavePeriod' | 'waveEast' | 'waveNorth',
-  number
->;
 
 export function findNeighborhood(columnCount: number, { lat, lon }: Position): Neighborhood {
   const exactRow = ((90 - lat) * columnCount) / 360;
@@ -68,77 +61,65 @@ export function findNeighborhood(columnCount: number, { lat, lon }: Position): N
 const computeEastComponent = (directionDeg: number): number => Math.sin(convertDegreesToRadians(directionDeg));
 const computeNorthComponent = (directionDeg: number): number => Math.cos(convertDegreesToRadians(directionDeg));
 
-export function sampleStep(
-  { corners, nearbyPoints }: Neighborhood,
-  stepIndex: number,
-  readValue: ReadValue,
-): StepSample {
-  /** Returns the weighted mean of transform(value) over the points that are not masked. */
-  function computeMean(
-    points: readonly WeightedPoint[],
-    parameter: ForecastField['parameter'],
-    transform?: (value: number) => number,
-  ): number {
-    const fieldIndex = FORECAST_FIELDS.findIndex((field) => field.parameter === parameter);
-    let weightedSum = 0;
-    let weightSum = 0;
-    for (const point of points) {
-      const integer = readValue(point, stepIndex, fieldIndex);
-      if (integer === MISSING_VALUE) continue;
-      const value = integer * FORECAST_FIELDS[fieldIndex]!.resolution;
-      weightedSum += point.weight * (transform ? transform(value) : value);
-      weightSum += point.weight;
-    }
-    return weightedSum / weightSum;
-  }
-
-  const wavePoints = Number.isNaN(computeMean(corners, 'waveHeight')) ? nearbyPoints : corners;
-  return {
-    windU: computeMean(corners, 'windU'),
-    windV: computeMean(corners, 'windV'),
-    windGust: computeMean(corners, 'windGust'),
-    pressureMsl: computeMean(corners, 'pressureMsl'),
-    waveHeight: computeMean(wavePoints, 'waveHeight'),
-    wavePeriod: computeMean(wavePoints, 'wavePeriod'),
-    waveEast: computeMean(wavePoints, 'waveDirection', computeEastComponent),
-    waveNorth: computeMean(wavePoints, 'waveDirection', computeNorthComponent),
-  };
-}
-
 function computeVectorBearingDeg(east: number, north: number): number {
   return normalizeBearingDeg(Math.round(convertRadiansToDegrees(Math.atan2(east, north))));
 }
 
+const convertToKnots = (speed: number): number => roundNumber(speed * KNOTS_PER_SPEED_UNIT['m/s'], 1);
 const convertNanToNull = (value: number): number | null => (Number.isNaN(value) ? null : value);
 
-/** Interpolates samples, which are indexed by step, to each of hours, which count from runTimeMs. */
-export function interpolateHours(
-  samples: readonly StepSample[],
-  runTimeMs: number,
+/** Interpolates in space, then to each of hours, which count from the run's start. readTile returns every step. */
+export function interpolateForecast(
+  { corners, nearbyPoints }: Neighborhood,
   hours: readonly number[],
-): WeatherResponse['hourly'] {
-  function interpolateSeries(name: keyof StepSample): number[] {
-    const stepValues = samples.map((sample) => sample[name]);
+  readTile: (tileIndex: number) => Int16Array,
+): Omit<WeatherResponse['hourly'], 'time'> {
+  /** Returns, for each step, the weighted mean of transform(value) over the points that are not masked; else NaN. */
+  function computeStepMeans(points: readonly WeightedPoint[], fieldIndex: number, transform?: Transform): number[] {
+    const { resolution } = FORECAST_FIELDS[fieldIndex]!;
+    const tiles = points.map((point) => readTile(point.tileIndex));
+    const lastStepIndex = Math.ceil(hours.at(-1)! / STEP_HOURS);
+    const means: number[] = [];
+    for (let stepIndex = 0; stepIndex <= lastStepIndex; stepIndex++) {
+      let weightedSum = 0;
+      let weightSum = 0;
+      for (let index = 0; index < points.length; index++) {
+        const { pointIndex, weight } = points[index]!;
+        const integer = tiles[index]![computeValueIndex(stepIndex, fieldIndex, pointIndex)]!;
+        if (integer === MISSING_VALUE) continue;
+        weightedSum += weight * (transform ? transform(integer * resolution) : integer * resolution);
+        weightSum += weight;
+      }
+      means.push(weightedSum / weightSum);
+    }
+    return means;
+  }
+
+  function interpolateSeries(parameter: ForecastField['parameter'], transform?: Transform): number[] {
+    const fieldIndex = FORECAST_FIELDS.findIndex((field) => field.parameter === parameter);
+    let means = computeStepMeans(corners, fieldIndex, transform);
+    if (means.includes(NaN)) {
+      const nearbyMeans = computeStepMeans(nearbyPoints, fieldIndex, transform);
+      means = means.map((mean, stepIndex) => (Number.isNaN(mean) ? nearbyMeans[stepIndex]! : mean));
+    }
     return hours.map((hour) => {
-      const previousValue = stepValues[Math.floor(hour / STEP_HOURS)]!;
-      const nextValue = stepValues[Math.ceil(hour / STEP_HOURS)]!;
+      const previousValue = means[Math.floor(hour / STEP_HOURS)]!;
+      const nextValue = means[Math.ceil(hour / STEP_HOURS)]!;
       return previousValue + ((nextValue - previousValue) * (hour % STEP_HOURS)) / STEP_HOURS;
     });
   }
 
-  const convertToKnots = (speed: number): number => roundNumber(speed * KNOTS_PER_SPEED_UNIT['m/s'], 1);
   const windU = interpolateSeries('windU');
   const windV = interpolateSeries('windV');
-  const waveNorth = interpolateSeries('waveNorth');
+  const waveNorth = interpolateSeries('waveDirection', computeNorthComponent);
   return {
-    time: hours.map((hour) => formatForecastTime(runTimeMs + hour * HOUR_MS)),
-    wind_speed_10m: windU.map((east, index) => convertToKnots(Math.hypot(east, windV[index]!))),
+    wind_speed_10m: windU.map((east, index) => convertToKnots(Math.sqrt(east ** 2 + windV[index]! ** 2))),
     // U and V point downwind; the direction names where the wind comes from.
     wind_direction_10m: windU.map((east, index) => computeVectorBearingDeg(-east, -windV[index]!)),
     wind_gusts_10m: interpolateSeries('windGust').map(convertToKnots),
     pressure_msl: interpolateSeries('pressureMsl').map((pressure) => roundNumber(pressure / PASCALS_PER_HPA, 1)),
     wave_height: interpolateSeries('waveHeight').map((heightM) => convertNanToNull(roundNumber(heightM, 2))),
-    wave_direction: interpolateSeries('waveEast').map((east, index) =>
+    wave_direction: interpolateSeries('waveDirection', computeEastComponent).map((east, index) =>
       convertNanToNull(computeVectorBearingDeg(east, waveNorth[index]!)),
     ),
     wave_period: interpolateSeries('wavePeriod').map((period) => convertNanToNull(roundNumber(period, 1))),
