@@ -59,8 +59,8 @@ export async function consumeRateLimit(context: ServerContext, name: RateLimitNa
   throw new ApiError('rate_limited', `${name} is limited to ${maximumCount}`, { retryAfterSeconds });
 }
 
-/** Reverses one consumeRateLimit call. Counting first and refunding a success keeps parallel guesses within the limit. */
-export async function refundRateLimit(context: ServerContext, name: RateLimitName, subject: Subject): Promise<void> {
+/** Reverses one consumeRateLimit call. Counting first and decrementing after a success keeps parallel guesses within the limit. */
+export async function decrementRateLimit(context: ServerContext, name: RateLimitName, subject: Subject): Promise<void> {
   await context.database('rate_limits').where('key_hash', computeKeyHash(name, subject)).decrement('request_count');
 }
 

@@ -1,7 +1,7 @@
 import { MAX_RECEIVER_COUNT } from '@skipper/api';
 import { runTransaction, type Caller, type ServerContext } from '../context';
 import { ApiError } from '../errors';
-import { consumeRateLimit, refundRateLimit } from '../http/rate-limits';
+import { consumeRateLimit, decrementRateLimit } from '../http/rate-limits';
 import { notifyWatchEnded } from './lifecycle';
 import { assertOpen, assertOwner, lockSession } from './session-rows';
 
@@ -31,8 +31,8 @@ export async function joinSession(
       .onConflict(['session_id', 'phone_id'])
       .merge(name === undefined ? ['last_seen_at'] : ['last_seen_at', 'name']);
   });
-  await refundRateLimit(serverContext, 'failedJoinsPerPhone', { phoneId });
-  await refundRateLimit(serverContext, 'failedJoinsPerAddress', { ipAddress });
+  await decrementRateLimit(serverContext, 'failedJoinsPerPhone', { phoneId });
+  await decrementRateLimit(serverContext, 'failedJoinsPerAddress', { ipAddress });
 }
 
 /** Succeeds for every code, so that it does not reveal which codes exist. */
