@@ -13,7 +13,8 @@ const simulator = createSimulator(phone);
 function PhoneDisplay(): ReactNode {
   const appState = useStore(phone.state, (state) => state.appState);
   const serviceHost = useStore(phone.serviceHostStore);
-  if (serviceHost && appState === 'foreground') return <App serviceHost={serviceHost} />;
+  if (serviceHost && (appState === 'foreground' || phone.state.getState().staysMountedInBackground))
+    return <App serviceHost={serviceHost} />;
   return (
     <button className="lock-screen" onClick={() => phone.changeAppState('foreground')}>
       {appState === 'background' ? 'Screen off' : 'App terminated'}. Click to open.

@@ -12,6 +12,8 @@ export type BoatState = Omit<Fix, 'timestampMs'>;
 export interface PhoneState extends DeviceStatus {
   readonly os: 'android' | 'ios';
   readonly appState: AppState;
+  /** A phone usually keeps React mounted in the background. Unmounting is the harder case, and the default here. */
+  readonly staysMountedInBackground: boolean;
   readonly isOnline: boolean;
   readonly isGatewayOnline: boolean;
   readonly volume: number;
@@ -50,6 +52,7 @@ const ST_MAWES = { lat: 50.1535, lon: -5.017333 };
 export const DEFAULT_PHONE_STATE: Omit<PhoneState, 'deviceToken'> = {
   os: 'android',
   appState: 'terminated',
+  staysMountedInBackground: false,
   isOnline: true,
   isGatewayOnline: true,
   volume: 0.9,

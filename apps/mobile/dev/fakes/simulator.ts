@@ -1,5 +1,6 @@
 import type { NotificationResponse } from '../../src/platform/notification-scheduler';
 import type { PermissionName } from '../../src/platform/permissions';
+import type { SqlValue } from '../../src/platform/sql-driver';
 import type { Unsubscribe } from '../../src/platform/subscription';
 import { createBlobUri } from './blob-uris';
 import type { FixInput } from './fake-location-provider';
@@ -30,6 +31,8 @@ export interface Simulator {
   /** "Open with". */
   openFile(file: File): Promise<void>;
   respondToNotification(response: NotificationResponse): Promise<void>;
+  /** Runs SQL on the phone's database, past the app: restart the app after writing. */
+  executeSql(sql: string, params?: SqlValue[]): Promise<SqlValue[][]>;
   getAlarmOutput(): { isPlaying: boolean };
   getNotifications(): { title: string; body: string }[];
   getPhoneState(): PhoneState;
@@ -85,6 +88,7 @@ export function createSimulator(phone: SimulatedPhone): Simulator {
     openUrl: createControl(hardware.system.openUrl),
     openFile: createControl((file) => hardware.system.openUrl(createBlobUri(file))),
     respondToNotification: createControl(hardware.notifications.respondToNotification),
+    executeSql: (sql, params = []) => host.sqlDriver.executeStatement(sql, params),
     getAlarmOutput: () => ({ isPlaying: hardware.speaker.output.getState().sound !== null }),
     getNotifications: () => state.getState().deliveredNotifications.map(({ title, body }) => ({ title, body })),
     getPhoneState: state.getState,
