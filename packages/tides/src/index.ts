@@ -1,0 +1,14 @@
+export { validateAlmanac, type Almanac, type PortDifferences, type SecondaryPort } from './almanac';
+export { computeClearance, computeLimitHeightM, type Clearance, type ClearanceLimit } from './clearance';
+export * from './current-prediction';
+export { CURVE_STEP_MS, type Curve } from './curve';
+export type { ExtremeType, TideExtreme, TideHeight } from './extremes';
+export * from './gates';
+export * from './stations/credits';
+export * from './stations/load-stations';
+export { findNearestStation, searchStations, sortStationsByDistance } from './stations/search';
+export type { CurrentStation, Station, TideStation } from './stations/types';
+export * from './tide-prediction';
+export * from './tide-source';
+export * from './time-offset';
+export * from './time-ranges';
