@@ -1,3 +1,4 @@
 export * from './drag-detector';
 export * from './drag-rule';
+export * from './drag-warning';
 export * from './scope';

@@ -1,6 +1,9 @@
 import { clampNumber } from '@skipper/geo';
 import { MAXIMUM_RADIUS_M, MINIMUM_RADIUS_M } from './drag-rule';
 
+const BASE_ALLOWANCE_M = 17;
+const MAXIMUM_ACCURACY_ALLOWANCE_M = 10;
+
 interface AnchoringGeometry {
   /** From the waterline to the seabed. */
   readonly depthM: number;
@@ -28,4 +31,12 @@ export function computeSwingRadiusM(input: Omit<AnchoringGeometry, 'tideRiseM' |
 /** Returns the alarm radius with no allowance for GPS error. */
 export function computeBaseRadiusM(input: Pick<AnchoringGeometry, 'rodeM' | 'boatLengthM'>): number {
   return clampNumber(input.rodeM + input.boatLengthM, MINIMUM_RADIUS_M, MAXIMUM_RADIUS_M);
+}
+
+/** Returns the alarm radius with an allowance for GPS excursions and for the error in marking the anchor. */
+export function computeSuggestedRadiusM(
+  input: Pick<AnchoringGeometry, 'rodeM' | 'boatLengthM'> & { readonly accuracyM: number },
+): number {
+  const allowanceM = BASE_ALLOWANCE_M + Math.min(input.accuracyM, MAXIMUM_ACCURACY_ALLOWANCE_M);
+  return Math.min(computeBaseRadiusM(input) + allowanceM, MAXIMUM_RADIUS_M);
 }

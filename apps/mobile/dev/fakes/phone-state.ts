@@ -16,6 +16,9 @@ export interface PhoneState extends DeviceStatus {
   readonly staysMountedInBackground: boolean;
   readonly isOnline: boolean;
   readonly isGatewayOnline: boolean;
+  /** What the gateway sends each second; null sends nothing. */
+  readonly sounderDepthM: number | null;
+  readonly windSpeedKn: number | null;
   readonly volume: number;
   readonly fontScale: number;
   readonly timeZone: string;
@@ -55,6 +58,8 @@ export const DEFAULT_PHONE_STATE: Omit<PhoneState, 'deviceToken'> = {
   staysMountedInBackground: false,
   isOnline: true,
   isGatewayOnline: true,
+  sounderDepthM: 6.5,
+  windSpeedKn: 14,
   volume: 0.9,
   fontScale: 1,
   timeZone: 'UTC',

@@ -56,6 +56,20 @@ export function PhoneSection({ phone }: PanelProps): ReactNode {
         valueText={state.pressureHpa?.toFixed(1) ?? '—'}
         onChange={(pressureHpa) => phone.state.setState({ pressureHpa })}
       />
+      <Slider
+        label="Sounder"
+        range={[0.5, 30, 0.1]}
+        value={state.sounderDepthM ?? 0}
+        valueText={`${state.sounderDepthM} m`}
+        onChange={(sounderDepthM) => phone.state.setState({ sounderDepthM })}
+      />
+      <Slider
+        label="Anemometer"
+        range={[0, 60, 1]}
+        value={state.windSpeedKn ?? 0}
+        valueText={`${state.windSpeedKn} kn`}
+        onChange={(windSpeedKn) => phone.state.setState({ windSpeedKn })}
+      />
       {Object.entries(CONDITIONS).map(([label, [key, value]]) => (
         <Checkbox
           key={label}

@@ -41,7 +41,8 @@ export function SimulatorPanel(props: PanelProps): ReactNode {
   const { phone, simulator } = props;
   const [, refreshPanel] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => {
-    const timer = setInterval(refreshPanel, REFRESH_INTERVAL_MS);
+    PANEL_MEDIA_QUERY.onchange = refreshPanel;
+    const timer = setInterval(() => PANEL_MEDIA_QUERY.matches && refreshPanel(), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
   if (!PANEL_MEDIA_QUERY.matches) return null;

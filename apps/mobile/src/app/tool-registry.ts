@@ -2,6 +2,7 @@ import type { ToolDescriptor } from '../components/tools/tool-descriptor';
 import { accountTool } from '../features/account/tool';
 import { anchorAlarmTool } from '../features/anchor-alarm/tool';
 import { anchorageHistoryTool } from '../features/anchorage-history/tool';
+import { instrumentsTool } from '../features/instruments/tool';
 import { mobTool } from '../features/mob/tool';
 import { remoteAnchorTool } from '../features/remote-anchor/tool';
 import { scopeCalculatorTool } from '../features/scope-calculator/tool';
@@ -23,5 +24,6 @@ export const TOOLS: readonly ToolDescriptor[] = [
   ...TIDE_TOOLS,
   ...WEATHER_TOOLS,
   ...NAVIGATION_TOOLS,
+  instrumentsTool,
   accountTool,
 ];

@@ -8,8 +8,8 @@ import { NumberField } from '../../ui/fields/NumberField';
 import { PositionField, TextField } from '../../ui/fields/TextField';
 import { Section } from '../../ui/layout/Section';
 import { Caption } from '../../ui/text/Text';
-import { useUnits } from '../../ui/units';
 import { DistanceSummary } from './DistanceSummary';
+import { RadiusSuggestions } from './RadiusSuggestions';
 import { ReadinessIssues, SoundTest } from './ReadinessPanel';
 import type { AnchorStatus } from './use-anchor-status';
 import type { WatchForm } from './use-watch-form';
@@ -18,15 +18,6 @@ interface WatchFormPanelProps {
   readonly status: AnchorStatus;
   readonly form: WatchForm;
   readonly onApplyOffset: () => void;
-}
-
-function RadiusSuggestion({ form: { fields, suggestedRadiusM, values } }: { form: WatchForm }): ReactNode {
-  const { formatRange } = useUnits();
-  if (suggestedRadiusM === null) return null;
-  const basis = values.boatLengthM ? 'rode plus boat length' : 'the rode alone: add your boat’s length';
-  if (fields.radiusM.value === suggestedRadiusM) return <Caption>{`The radius is ${basis}.`}</Caption>;
-  const label = `Use suggested radius, ${formatRange(suggestedRadiusM).text}`;
-  return <Button label={label} onPress={() => fields.radiusM.setValue(suggestedRadiusM)} />;
 }
 
 export function WatchFormPanel({ status, form, onApplyOffset }: WatchFormPanelProps): ReactNode {
@@ -44,8 +35,8 @@ export function WatchFormPanel({ status, form, onApplyOffset }: WatchFormPanelPr
       <ReadinessIssues issues={status.issues} />
       <NumberField label="Radius" hint="Of the alarm circle" field={fields.radiusM} />
       <NumberField label="Rode out" hint="Suggests a radius" field={fields.rodeM} />
-      <RadiusSuggestion form={form} />
-      <NumberField label="Depth" hint="From waterline" field={fields.depthM} />
+      <RadiusSuggestions form={form} />
+      <NumberField label="Depth" hint={form.depthHint} field={fields.depthM} />
       <Section title="Anchored a while ago?">
         <Caption>Drag the pin, or say where the anchor lies from the boat.</Caption>
         <NumberField label="Bearing" hint="Boat to anchor" field={offsetFields.bearingDeg} />

@@ -1,4 +1,4 @@
-import { computeBaseRadiusM, computeRodeM, computeSwingRadiusM } from '@skipper/anchor';
+import { computeRodeM, computeSwingRadiusM } from '@skipper/anchor';
 import { InputError, METERS_PER_LENGTH_UNIT, roundNumber } from '@skipper/geo';
 import Anchor from 'lucide-react-native/icons/anchor';
 import type { ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { createQuantity, formatCompactNumber, type FormattedQuantity } from '../
 import { useAction } from '../../hooks/use-action';
 import { useActiveVessel } from '../../hooks/use-active-vessel';
 import { useAppNavigation } from '../../hooks/use-navigation';
+import { useSounderDepth } from '../../hooks/use-sounder-depth';
 import { Button } from '../../ui/controls/Button';
 import { Banner } from '../../ui/feedback/Banner';
 import { createLengthFormat, SCOPE_RATIO_FORMAT } from '../../ui/fields/number-formats';
@@ -28,9 +29,10 @@ export function ScopeCalculatorScreen(): ReactNode {
   const navigation = useAppNavigation();
   const units = useUnits();
   const vessel = useActiveVessel();
+  const sounder = useSounderDepth();
   const { runAction, errorMessage } = useAction();
   const fields = {
-    depthM: useField(createBoatFormat(units, 'depth')),
+    depthM: useField(createBoatFormat(units, 'depth'), { defaultValue: sounder?.depthM }),
     tideRiseM: useField(createLengthFormat(units, { maximumM: 20, step: 'medium' }), { defaultValue: 0 }),
     bowHeightM: useField(createBoatFormat(units, 'bowHeight'), {
       defaultValue: vessel?.bowHeightM ?? DEFAULT_BOW_HEIGHT_M,
@@ -53,10 +55,9 @@ export function ScopeCalculatorScreen(): ReactNode {
 
   async function openAlarm(): Promise<void> {
     if (!result) throw new InputError(missingText ?? '');
-    const { depthM, bowHeightM, boatLengthM } = result;
+    const { depthM, bowHeightM } = result;
     const rodeM = Math.min(result.rodeM, carriedRodeM);
-    const preset = { rodeM, depthM, bowHeightM, radiusM: computeBaseRadiusM({ rodeM, boatLengthM }) };
-    navigation.navigate('AnchorAlarm', { preset });
+    navigation.navigate('AnchorAlarm', { preset: { rodeM, depthM, bowHeightM } });
   }
 
   function renderSummary({ isCompact }: { isCompact: boolean }): ReactNode {
@@ -115,7 +116,11 @@ export function ScopeCalculatorScreen(): ReactNode {
         <Button variant="primary" icon={Anchor} label="Use in alarm" isFlexible onPress={() => runAction(openAlarm)} />
       }
     >
-      <NumberField label="Depth" hint="From waterline" field={fields.depthM} />
+      <NumberField
+        label="Depth"
+        hint={sounder && !fields.depthM.isEdited ? sounder.hint : 'From waterline'}
+        field={fields.depthM}
+      />
       <NumberField label="Tide rise" hint="Still to come" field={fields.tideRiseM} />
       <NumberField
         label="Bow height"

@@ -2,7 +2,6 @@ export interface AnchorPreset {
   readonly rodeM: number;
   readonly depthM: number;
   readonly bowHeightM: number;
-  readonly radiusM: number;
 }
 
 export type CoreRoutes = {
@@ -21,4 +20,5 @@ export type CoreRoutes = {
   RemoteAnchor: undefined;
   Premium: { readonly isGate: boolean } | undefined;
   SignIn: undefined;
+  Instruments: undefined;
 };

@@ -14,6 +14,7 @@ export const ANCHOR_ALARM_IDS = {
   lowBattery: 'anchor-alarm/low-battery',
   shallowWater: 'anchor-alarm/shallow-water',
   highWind: 'anchor-alarm/high-wind',
+  instrumentsLost: 'anchor-alarm/instruments-lost',
 } as const;
 
 export function isAnchorAlarm(alarm: Pick<AlarmDefinition, 'id'>): boolean {

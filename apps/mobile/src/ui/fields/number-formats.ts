@@ -2,12 +2,14 @@ import {
   clampNumber,
   formatBearingDigits,
   InputError,
+  KNOTS_PER_SPEED_UNIT,
   METERS_PER_INCH,
   METERS_PER_LENGTH_UNIT,
   normalizeBearingDeg,
   parseBearing,
   parseLengthM,
   parseScopeRatio,
+  parseSpeedKn,
   roundNumber,
   type LengthUnit,
 } from '@skipper/geo';
@@ -102,6 +104,23 @@ export function createLengthFormat({ preferences }: UnitFormatter, options: Leng
       return format.parseInput({ text: `${text.trim() || '0'} ft ${inchesText}` });
     },
   };
+}
+
+/** A speed in knots, entered in the user's unit. step is in that unit. */
+export function createSpeedFormat(
+  { preferences }: UnitFormatter,
+  options: { minimumKn: number; maximumKn: number; step: number },
+): NumberFormat {
+  const unit = preferences.speed;
+  return createNumberFormat({
+    unit,
+    parseText: (text) => parseSpeedKn(text, unit),
+    minimum: options.minimumKn,
+    maximum: options.maximumKn,
+    storedUnitsPerUnit: KNOTS_PER_SPEED_UNIT[unit],
+    step: options.step,
+    maximumFractionDigits: 1,
+  });
 }
 
 export const SCOPE_RATIO_FORMAT = createNumberFormat({
