@@ -15,7 +15,7 @@ test.each([
   { fixes: '60/5 60/5 10/5 60/5 60/5', alarmIndex: -1 },
   { fixes: '60/5 60/5 10/51 60/5', alarmIndex: 3 },
 ])('fixes $fixes alarm at index $alarmIndex', ({ fixes, alarmIndex }) => {
-  const detector = createDragDetector({ anchor, radiusM: 40 });
+  const detector = createDragDetector({ anchor, radiusM: 40, rodeM: 30, depthM: 5, boatLengthM: 10 });
   const results = fixes.split(' ').map((text, index) => {
     const [distanceM, accuracyM] = text.split('/').map(Number);
     return detector.processFix({ ...computeDestination(anchor, 0, distanceM), accuracyM, timestampMs: index * 1000 });

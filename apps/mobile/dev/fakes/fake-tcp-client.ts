@@ -22,7 +22,7 @@ export function createFakeTcpClient({ state, time }: FakeContext): { client: Tcp
 
   function sendReadings(): void {
     time.startTimer(sendReadings, SECOND_MS);
-    if (listeners.size === 0) return;
+    if (listeners.size === 0 || !state.getState().isGatewayOnline) return;
     const { boat, sounderDepthM, windSpeedKn } = state.getState();
     const sentences = [
       sounderDepthM !== null && `$SDDPT,${sounderDepthM},${TRANSDUCER_OFFSET_M},`,

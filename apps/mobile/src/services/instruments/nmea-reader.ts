@@ -4,6 +4,8 @@ import { parseUnsafeNmeaSentence } from 'nmea-simple';
 
 /** The standard allows 82 characters; gateways add a tag block before them. */
 const MAXIMUM_LINE_LENGTH = 256;
+/** The sentences in use, from any talker. P starts a proprietary sentence. */
+const SENTENCE_PATTERN = /\$[A-OQ-Z][A-Z](DBT|DPT|HD[GT]|MW[DV]),[^$*]*\*[\dA-Fa-f]{2}$/;
 const WIND_SPEED_UNITS = { K: 'km/h', M: 'm/s', N: 'kn' } as const;
 const DIRECTION_SIGNS = { E: 1, W: -1, '': NaN } as const;
 
@@ -57,7 +59,7 @@ function convertSentence(sentence: string): NmeaValues {
 }
 
 function parseLine(line: string): NmeaValues | null {
-  const sentence = /\$[A-Z]{5},[^$*]*\*[\dA-Fa-f]{2}$/.exec(line.slice(-MAXIMUM_LINE_LENGTH).trim())?.[0];
+  const sentence = SENTENCE_PATTERN.exec(line.slice(-MAXIMUM_LINE_LENGTH).trim())?.[0];
   const entries = Object.entries(sentence ? convertSentence(sentence) : {}).filter(([name, value]) => {
     const [minimum, maximum] = VALUE_RANGES[name as keyof NmeaValues];
     return value >= minimum && value <= maximum;

@@ -1,0 +1,22 @@
+import { expect, test } from './support/fixtures';
+
+test('the sounder fills the depth fields, and the chosen GPS allowance is remembered', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.tapButtons('Allow location', 'Boat instruments');
+  await phone.fillFields({ 'Gateway address': 'gateway.test', 'Shallower than': '3' });
+  await phone.tapButtons('Connect');
+  await phone.simulator.advanceTime(2000);
+  await expect(phone.getReadout('Depth, 7.0 metres')).toBeVisible();
+  await phone.tapButtons('Back', 'Scope Calculator');
+  await expect(phone.getText('Sounder + 0.5 m')).toBeVisible();
+
+  await phone.tapButtons('Use in alarm');
+  await expect(phone.getField('Radius')).toHaveValue('40');
+  await phone.getRadio('With GPS allowance').click();
+  await phone.tapButtons('Back', 'Use in alarm');
+  await expect(phone.getField('Radius')).toHaveValue('61');
+  await phone.tapButtons('Drop anchor here', 'Arm');
+  await phone.simulator.setPhoneState({ sounderDepthM: 2 });
+  await phone.simulator.advanceTime(10_000);
+  await expect(phone.getText('Depth 2.5 m · limit 3.0 m')).toBeVisible();
+});
