@@ -1,18 +1,18 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useServices } from '../hooks/use-services';
+import { useSettingsAction } from '../hooks/use-settings-action';
 import { useStore } from '../hooks/use-store';
 import { Banner } from '../ui/feedback/Banner';
 
 /** Returns a function that asks for the location permission or, after a refusal, opens the system's settings. */
 export function useLocationRequest(): () => void {
-  const { lifecycle, permissions, platform } = useServices();
+  const { permissions } = useServices();
+  const openSettings = useSettingsAction('app').onPress;
   return () =>
-    lifecycle.runTask('requestLocation', () =>
-      permissions.store.getState().location === 'denied'
-        ? platform.device.openSettings('app')
-        : permissions.requestPermission('location'),
-    );
+    permissions.store.getState().location === 'denied'
+      ? openSettings()
+      : void permissions.requestPermission('location');
 }
 
 /** Gives the reason for the location permission before the system asks. Renders nothing once it is granted. */

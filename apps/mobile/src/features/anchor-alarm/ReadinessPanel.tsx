@@ -1,27 +1,21 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/use-services';
+import { useSettingsAction } from '../../hooks/use-settings-action';
 import type { ReadinessIssue } from '../../services/anchor/readiness-issues';
 import { Button } from '../../ui/controls/Button';
 import { Banner } from '../../ui/feedback/Banner';
 import { Caption } from '../../ui/text/Text';
 
+function IssueBanner({ issue: { title, remedy, settingsPage, isBlocking } }: { issue: ReadinessIssue }): ReactNode {
+  const action = useSettingsAction(settingsPage ?? 'app');
+  return (
+    <Banner tone={isBlocking ? 'alarm' : 'warning'} title={title} message={remedy} action={settingsPage && action} />
+  );
+}
+
 export function ReadinessIssues({ issues }: { issues: readonly ReadinessIssue[] }): ReactNode {
-  const { lifecycle, platform } = useServices();
-  return issues.map(({ title, remedy, settingsPage, isBlocking }) => (
-    <Banner
-      key={title}
-      tone={isBlocking ? 'alarm' : 'warning'}
-      title={title}
-      message={remedy}
-      action={
-        settingsPage && {
-          label: 'Open Settings',
-          onPress: () => lifecycle.runTask('openSettings', () => platform.device.openSettings(settingsPage)),
-        }
-      }
-    />
-  ));
+  return issues.map((issue) => <IssueBanner key={issue.title} issue={issue} />);
 }
 
 export function SoundTest(): ReactNode {

@@ -1,12 +1,10 @@
-import { computeDestination, InputError, SECOND_MS, type Position } from '@skipper/geo';
+import { computeDestination, InputError, type Position } from '@skipper/geo';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../hooks/use-services';
 import { waitForAccurateFix } from '../../services/location/wait-for-fix';
 import { readFieldValues } from '../../ui/fields/use-field';
 import type { AnchorStatus } from './use-anchor-status';
 import type { WatchForm } from './use-watch-form';
-
-const FIX_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Each action throws InputError with what the skipper must do. */
 interface WatchActions {
@@ -38,12 +36,10 @@ export function useWatchActions({ watch, isArmed }: AnchorStatus, form: WatchFor
 
   return {
     saveChanges,
-    dropAnchor: async () => setAnchor(await waitForAccurateFix(services, FIX_TIMEOUT_MS)),
+    dropAnchor: async () => setAnchor(await waitForAccurateFix(services)),
     async applyOffset() {
       const { bearingDeg, distanceM } = readFieldValues(form.offsetFields);
-      setAnchor(
-        computeDestination(await waitForAccurateFix(services, FIX_TIMEOUT_MS), bearingDeg ?? 0, distanceM ?? 0),
-      );
+      setAnchor(computeDestination(await waitForAccurateFix(services), bearingDeg ?? 0, distanceM ?? 0));
     },
     async armWatch() {
       await saveChanges();

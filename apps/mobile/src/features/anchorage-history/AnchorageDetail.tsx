@@ -21,10 +21,9 @@ import { useField } from '../../ui/fields/use-field';
 import { Section } from '../../ui/layout/Section';
 import { Column } from '../../ui/layout/Stack';
 import { AnchorLayer } from '../../ui/map/AnchorPlot';
-import { MapView } from '../../ui/map/MapView';
+import { INLINE_MAP_STYLE, MapView } from '../../ui/map/MapView';
 import { ReadoutRow } from '../../ui/text/Readout';
 import { Caption, Text } from '../../ui/text/Text';
-import { CORNER_RADIUS_DP } from '../../ui/theme/tokens';
 import { useUnits } from '../../ui/units';
 
 function AnchorageMap({ anchorage }: { anchorage: Anchorage }): ReactNode {
@@ -35,7 +34,7 @@ function AnchorageMap({ anchorage }: { anchorage: Anchorage }): ReactNode {
   return (
     <MapView
       label="Map of the anchor, the alarm circle and the boat’s track"
-      style={{ height: 300, borderRadius: CORNER_RADIUS_DP.card }}
+      style={INLINE_MAP_STYLE}
       focus={{ center: anchorage, radiusM }}
       renderLayers={({ projectPosition, metersPerDp }) => (
         <AnchorLayer data={data} center={projectPosition(anchorage)} metersPerDp={metersPerDp} />

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/use-services';
+import { useSettingsAction } from '../../hooks/use-settings-action';
 import { useStore } from '../../hooks/use-store';
 import { Banner } from '../../ui/feedback/Banner';
 import { Caption } from '../../ui/text/Text';
 
 /** Says what this phone cannot do with its present permissions. */
 export function ReceiverLimits({ canReceivePush }: { canReceivePush: boolean }): ReactNode {
-  const { lifecycle, permissions, platform } = useServices();
+  const { permissions, platform } = useServices();
   const statuses = useStore(permissions.store);
-  const action = {
-    label: 'Open Settings',
-    onPress: () => lifecycle.runTask('openSettings', () => platform.device.openSettings('app')),
-  };
+  const action = useSettingsAction('app');
   return (
     <>
       {statuses.notifications !== 'granted' && (

@@ -1,1 +1,12 @@
-export type NavigationRoutes = Record<never, never>;
+import type { ExternalFile } from '../../platform/file-store';
+
+export type NavigationRoutes = {
+  BearingDistance: undefined;
+  Passages: undefined;
+  Passage: { readonly passageId: string };
+  /** Without waypointId, adds a waypoint at the end. */
+  Waypoint: { readonly passageId: string; readonly waypointId?: string };
+  GpxImport: { readonly file: ExternalFile };
+  SunMoon: undefined;
+  WatchAlarm: undefined;
+};

@@ -5,11 +5,14 @@ import type { CoreServices } from '../create-core-services';
 import { withTimeout } from '../runtime/time';
 import type { LiveFix } from './fix-filter';
 
+const FIX_TIMEOUT_MS = 30_000;
+
 /** Asks for the location permission and returns the present or the next accurate fix. Throws InputError without one. */
-export async function waitForAccurateFix(
-  { location, permissions, platform }: Pick<CoreServices, 'location' | 'permissions' | 'platform'>,
-  timeoutMs: number,
-): Promise<LiveFix> {
+export async function waitForAccurateFix({
+  location,
+  permissions,
+  platform,
+}: Pick<CoreServices, 'location' | 'permissions' | 'platform'>): Promise<LiveFix> {
   if (!(await permissions.requestPermission('location'))) {
     throw new InputError('Location is not allowed. Allow it in the phone’s settings.');
   }
@@ -20,7 +23,7 @@ export async function waitForAccurateFix(
     unsubscribe = location.subscribeToFixes((fix) => isFixAccurate(fix) && resolve(fix));
   });
   try {
-    return await withTimeout(platform.clock, nextFix, timeoutMs);
+    return await withTimeout(platform.clock, nextFix, FIX_TIMEOUT_MS);
   } catch {
     throw new InputError('No good GPS fix. Move to where the phone can see the sky, and try again.');
   } finally {

@@ -1,5 +1,5 @@
 import { formatClockTime, formatUtcOffset, getIsoDate } from '@skipper/geo';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '../layout/Stack';
 import { useTheme } from '../theme/theme';
@@ -16,8 +16,10 @@ export interface DateTimeFieldState extends Pick<
   readonly zoneText: string;
 }
 
-/** A required timestamp, entered as a date and a clock time in timeZone. It follows defaultMs until edited. */
-export function useDateTimeField(defaultMs: number, timeZone: string, nowMs: number): DateTimeFieldState {
+/** A required timestamp, entered as a date and a clock time. It follows defaultMs until edited. */
+export function useDateTimeField(defaultMs: number, presentTimeZone: string, nowMs: number): DateTimeFieldState {
+  // Typed text keeps the zone that it was typed in, so that its instant survives a change of zone.
+  const [timeZone, setTimeZone] = useState(presentTimeZone);
   const defaultDate = getIsoDate(defaultMs, timeZone);
   const dateField = useField(createDateFormat(getIsoDate(nowMs, timeZone)), {
     defaultValue: defaultDate,
@@ -28,6 +30,8 @@ export function useDateTimeField(defaultMs: number, timeZone: string, nowMs: num
     requiredMessage: 'Enter a time, such as 0630.',
   });
   const fields = [dateField, timeField];
+  const isEdited = fields.some((field) => field.isEdited);
+  if (!isEdited && timeZone !== presentTimeZone) setTimeZone(presentTimeZone);
   const value = dateField.isValid ? timeField.value : null;
   return {
     value,
@@ -42,7 +46,7 @@ export function useDateTimeField(defaultMs: number, timeZone: string, nowMs: num
     },
     zoneText: formatUtcOffset(value ?? defaultMs, timeZone),
     isValid: value !== null,
-    isEdited: fields.some((field) => field.isEdited),
+    isEdited,
     showError: () => fields.forEach((field) => field.showError()),
     resetField: () => fields.forEach((field) => field.resetField()),
   };

@@ -14,7 +14,7 @@ import { useSize, type Size } from '../layout/use-size';
 import { Caption } from '../text/Text';
 import { FontScaleLimit } from '../theme/FontScaleLimit';
 import { useTheme } from '../theme/theme';
-import { SPACING_DP } from '../theme/tokens';
+import { CORNER_RADIUS_DP, SPACING_DP } from '../theme/tokens';
 import { CoastlineLayer } from './CoastlineLayer';
 import { MapPin, type DraggablePin } from './MapPin';
 import { useCamera } from './use-camera';
@@ -23,6 +23,9 @@ import type { MapFocus, Viewport } from './viewport';
 /** The bundled coastline can be kilometres out, so it is hidden at larger scales. */
 const MAXIMUM_COASTLINE_ZOOM = 9;
 const MINIMUM_TILE_ZOOM = 7;
+
+/** For a map among other content. */
+export const INLINE_MAP_STYLE = { height: 300, borderRadius: CORNER_RADIUS_DP.card };
 
 export const TileMapContext = createContext<TileMap | null>(null);
 

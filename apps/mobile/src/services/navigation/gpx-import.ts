@@ -1,0 +1,79 @@
+import {
+  GPX_TOO_LARGE_MESSAGE,
+  InputError,
+  MAX_GPX_SIZE_BYTES,
+  parseGpx,
+  projectToLocalPlane,
+  type GpxPoint,
+} from '@skipper/geo';
+import { strFromU8 } from 'fflate';
+import simplifyLine from 'simplify-js';
+import type { Waypoint } from '../../db/schema/passages';
+import type { ExternalFile, FileStore } from '../../platform/file-store';
+
+const IMPORT_PATH = 'cache/import/route.gpx';
+const MAXIMUM_WAYPOINT_COUNT = 10_000;
+/** A track becomes the route that stays within this distance of it. */
+const TRACK_TOLERANCE_M = 25;
+
+export interface ImportCandidate {
+  readonly kind: 'Route' | 'Waypoints' | 'Track';
+  readonly name: string;
+  readonly points: readonly GpxPoint[];
+}
+
+/** Returns what in the file could become a passage: each route, the loose waypoints, and each track. */
+export async function readImportCandidates(fileStore: FileStore, file: ExternalFile): Promise<ImportCandidate[]> {
+  function assertSize(sizeBytes: number | null): void {
+    if ((sizeBytes ?? 0) > MAX_GPX_SIZE_BYTES) throw new InputError(GPX_TOO_LARGE_MESSAGE);
+  }
+  assertSize(file.sizeBytes);
+  try {
+    await fileStore.importFile(file.uri, IMPORT_PATH);
+    assertSize(await fileStore.getSizeBytes(IMPORT_PATH));
+    const { routes, waypoints, tracks } = parseGpx(strFromU8(await fileStore.readBytes(IMPORT_PATH)));
+    const candidates: ImportCandidate[] = [
+      ...routes.map(({ name, points }, index) => ({
+        kind: 'Route' as const,
+        name: name ?? `Route ${index + 1}`,
+        points,
+      })),
+      { kind: 'Waypoints', name: 'Imported waypoints', points: waypoints },
+      ...tracks.map(({ name, segments }, index) => ({
+        kind: 'Track' as const,
+        name: name ?? `Track ${index + 1}`,
+        points: segments.flat(),
+      })),
+    ];
+    if (candidates.every(({ points }) => points.length === 0))
+      throw new InputError('The file has no route, waypoint or track.');
+    return candidates.filter(({ points }) => points.length > 0);
+  } finally {
+    await fileStore.deletePath(IMPORT_PATH);
+  }
+}
+
+function simplifyTrack(points: readonly GpxPoint[]): GpxPoint[] {
+  const planePoints = points.map((point) => {
+    const { eastM, northM } = projectToLocalPlane(points[0] ?? point, point);
+    return { x: eastM, y: northM, point };
+  });
+  return simplifyLine(planePoints, TRACK_TOLERANCE_M).map(
+    (planePoint) => (planePoint as (typeof planePoints)[number]).point,
+  );
+}
+
+export function convertToWaypoints({ kind, points }: ImportCandidate): Waypoint[] {
+  const routePoints = kind === 'Track' ? simplifyTrack(points) : points;
+  if (routePoints.length > MAXIMUM_WAYPOINT_COUNT) {
+    throw new InputError(
+      `A passage holds at most ${MAXIMUM_WAYPOINT_COUNT} waypoints, and this has ${routePoints.length}.`,
+    );
+  }
+  return routePoints.map(({ lat, lon, name }, index) => ({
+    id: String(index),
+    lat,
+    lon,
+    name: name ?? `Waypoint ${index + 1}`,
+  }));
+}
