@@ -60,6 +60,15 @@ CREATE TABLE `mob_marks` (
 );
 --> statement-breakpoint
 CREATE INDEX `mob_marks_event` ON `mob_marks` (`event_id`);--> statement-breakpoint
+CREATE TABLE `passages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`name` text NOT NULL,
+	`planned_speed_kn` real NOT NULL,
+	`depart_at_ms` integer,
+	`waypoints` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `device_settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at_ms` integer NOT NULL,
