@@ -14,7 +14,7 @@ test('the sounder fills the depth fields, and the chosen GPS allowance is rememb
   await expect(phone.getField('Radius')).toHaveValue('40');
   await phone.getRadio('With GPS allowance').click();
   await phone.tapButtons('Back', 'Use in alarm');
-  await expect(phone.getField('Radius')).toHaveValue('61');
+  await expect(phone.getField('Radius')).toHaveValue('59');
   await phone.tapButtons('Drop anchor here', 'Arm');
   await phone.simulator.setPhoneState({ sounderDepthM: 2 });
   await phone.simulator.advanceTime(10_000);

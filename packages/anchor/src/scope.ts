@@ -1,8 +1,9 @@
 import { clampNumber } from '@skipper/geo';
 import { MAXIMUM_RADIUS_M, MINIMUM_RADIUS_M } from './drag-rule';
 
-const BASE_ALLOWANCE_M = 17;
-const MAXIMUM_ACCURACY_ALLOWANCE_M = 10;
+const BASE_ALLOWANCE_M = 13;
+const ALLOWANCE_PER_ACCURACY = 1.5;
+const MAXIMUM_COUNTED_ACCURACY_M = 10;
 
 interface AnchoringGeometry {
   /** From the waterline to the seabed. */
@@ -37,6 +38,6 @@ export function computeBaseRadiusM(input: Pick<AnchoringGeometry, 'rodeM' | 'boa
 export function computeSuggestedRadiusM(
   input: Pick<AnchoringGeometry, 'rodeM' | 'boatLengthM'> & { readonly accuracyM: number },
 ): number {
-  const allowanceM = BASE_ALLOWANCE_M + Math.min(input.accuracyM, MAXIMUM_ACCURACY_ALLOWANCE_M);
+  const allowanceM = BASE_ALLOWANCE_M + ALLOWANCE_PER_ACCURACY * Math.min(input.accuracyM, MAXIMUM_COUNTED_ACCURACY_M);
   return Math.min(computeBaseRadiusM(input) + allowanceM, MAXIMUM_RADIUS_M);
 }
