@@ -2,6 +2,7 @@ import type { ToolDescriptor } from '../components/tools/tool-descriptor';
 import { accountTool } from '../features/account/tool';
 import { anchorAlarmTool } from '../features/anchor-alarm/tool';
 import { anchorageHistoryTool } from '../features/anchorage-history/tool';
+import { helpTool } from '../features/help/tool';
 import { instrumentsTool } from '../features/instruments/tool';
 import { mobTool } from '../features/mob/tool';
 import { remoteAnchorTool } from '../features/remote-anchor/tool';
@@ -26,4 +27,5 @@ export const TOOLS: readonly ToolDescriptor[] = [
   ...NAVIGATION_TOOLS,
   instrumentsTool,
   accountTool,
+  helpTool,
 ];

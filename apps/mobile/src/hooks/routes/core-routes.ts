@@ -20,5 +20,8 @@ export type CoreRoutes = {
   RemoteAnchor: undefined;
   Premium: { readonly isGate: boolean } | undefined;
   SignIn: undefined;
+  Guide: undefined;
+  GuidePage: { readonly pageId: string };
+  Licenses: undefined;
   Instruments: undefined;
 };

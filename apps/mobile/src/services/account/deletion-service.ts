@@ -31,7 +31,7 @@ export function createDeletionService(
   });
   void completeDeletion();
 
-  const steps = [
+  const steps: (() => unknown)[] = [
     authClient.queueDeletion,
     () => alarmPlayer.setVibration(false),
     alarmPlayer.stopSound,
