@@ -105,7 +105,9 @@ function serializeTable<Row>(
   encodeRow: (station: Station, texts: IndexByText) => Row,
 ): string {
   const texts: IndexByText = new Map();
-  const rows = stations.map((station) => encodeRow(station, texts));
+  const rows = stations
+    .toSorted((left, right) => left.name.localeCompare(right.name, 'en'))
+    .map((station) => encodeRow(station, texts));
   // Hermes stores a string with any non-ASCII character as UTF-16, which doubles its size.
   return JSON.stringify({ texts: [...texts.keys()], rows } satisfies StationTable<Row>).replace(
     /[\u0080-\uffff]/g,

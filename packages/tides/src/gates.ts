@@ -148,14 +148,18 @@ export function getGateStatus({ range, windows, unknownRanges }: GateSchedule, t
   return { state: 'closed', nextWindow: window && window.startMs <= knownUntilMs ? window : null, knownUntilMs };
 }
 
-/** Returns the most favourable tide in range and its shortfall, or null unless source covers all of range. */
+/** Returns the most favourable tide in the parts of range that source covers, or null when it covers none. */
 export function findLeastShortfall(
   limit: ClearanceLimit,
   source: TideSource,
   range: TimeRange,
 ): (TideHeight & { readonly shortfallM: number }) | null {
-  const bounds = findHeightBounds(source, range);
-  if (!bounds) return null;
-  const { timestampMs, heightM } = limit.kind === 'depth' ? bounds.highest : bounds.lowest;
-  return { timestampMs, heightM, shortfallM: computeClearance(limit, heightM, source.allowanceM).shortfallM };
+  const candidates = source.coverage
+    .map((coveredRange) => clipRange(coveredRange, range))
+    .filter(({ startMs, endMs }) => startMs <= endMs)
+    .map((part) => {
+      const { timestampMs, heightM } = findHeightBounds(source, part)![limit.kind === 'depth' ? 'highest' : 'lowest'];
+      return { timestampMs, heightM, shortfallM: computeClearance(limit, heightM, source.allowanceM).shortfallM };
+    });
+  return candidates.sort((left, right) => left.shortfallM - right.shortfallM)[0] ?? null;
 }

@@ -1,7 +1,7 @@
 export { validateAlmanac, type Almanac, type PortDifferences, type SecondaryPort } from './almanac';
 export { computeClearance, computeLimitHeightM, type Clearance, type ClearanceLimit } from './clearance';
 export * from './current-prediction';
-export { CURVE_STEP_MS, type Curve } from './curve';
+export { CURVE_STEP_MS, sortEvents, type Curve } from './curve';
 export type { ExtremeType, TideExtreme, TideHeight } from './extremes';
 export * from './gates';
 export * from './stations/credits';

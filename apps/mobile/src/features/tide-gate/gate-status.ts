@@ -1,0 +1,45 @@
+import { DAY_MS, formatClockTime, formatDuration, formatWeekday } from '@skipper/geo';
+import { findGateSchedule, getGateStatus, type Gate, type GateSchedule, type GateStatus } from '@skipper/tides';
+
+/** Longer than a cycle of springs and neaps. */
+const SEARCH_DAY_COUNT = 16;
+
+interface StatusText {
+  readonly state: GateStatus['state'];
+  readonly title: string;
+  /** When the gate next opens or closes, if that is known. */
+  readonly changeMs: number | null;
+  readonly detail: string;
+}
+
+/** Returns the schedule that describeGateStatus needs at any time of the day that starts at startMs. */
+export function findUpcomingSchedule(gate: Gate, startMs: number): GateSchedule {
+  return findGateSchedule(gate, { startMs, endMs: startMs + (SEARCH_DAY_COUNT + 1) * DAY_MS });
+}
+
+export function describeGateStatus(schedule: GateSchedule, nowMs: number, timeZone: string): StatusText {
+  const status = getGateStatus(schedule, nowMs);
+  const { state } = status;
+  if (state === 'unknown')
+    return {
+      state,
+      title: 'No tide data for now',
+      changeMs: null,
+      detail: 'The almanac entries don’t cover the present time.',
+    };
+  const [title, verb] = state === 'open' ? ['Passable now', 'Closes'] : ['Closed now', 'Opens'];
+  const untilMs = state === 'open' ? status.window.endMs : (status.nextWindow?.startMs ?? status.knownUntilMs);
+  if (state === 'open' ? status.window.isEndKnown : status.nextWindow) {
+    return {
+      state,
+      title,
+      changeMs: untilMs,
+      detail: untilMs > nowMs ? `${verb} in ${formatDuration(untilMs - nowMs)}` : `${verb} now`,
+    };
+  }
+  const detail =
+    untilMs === schedule.range.endMs
+      ? `No change in the next ${SEARCH_DAY_COUNT} days`
+      : `No tide data after ${formatClockTime(untilMs, timeZone)} ${formatWeekday(untilMs, timeZone)}`;
+  return { state, title, changeMs: null, detail };
+}
