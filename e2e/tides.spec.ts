@@ -12,7 +12,7 @@ test('offline, a station shows its curve and its high and low waters, and Home s
 }) => {
   const phone = await openPhone({ time: '2027-06-15T12:00:00Z', state: { isOnline: false } });
   await phone.tapButtons('Tides');
-  await pickStation(phone, 'SAN FRANCÍSCO', 'San Francisco');
+  await pickStation(phone, 'SAN FRANCÍSCO golden', 'San Francisco (Golden Gate)');
   await expect(phone.page.getByRole('slider', { name: 'Tide curve for San Francisco' })).toBeVisible();
   // NOAA's table has −0.108 m at 10:57 UTC and 1.265 m at 17:55 UTC.
   await expect(phone.getReadout('Low water, 03:57, −0.1 metres')).toBeVisible();
@@ -33,7 +33,10 @@ test('offline, a station shows its curve and its high and low waters, and Home s
   await phone.restartApp();
   await expect(phone.getButton('Tides, High water 10:55 UTC−7')).toBeVisible();
   expect(assetUrls).toEqual([]);
-  await phone.tapButtons('Tides', 'Change station');
+  await phone.tapButtons('Tides');
+  await phone.getSwitch('Favourite').click();
+  await phone.tapButtons('Change station');
+  await expect(phone.getButton('San Francisco')).toBeVisible();
   await expect.poll(() => assetUrls).toHaveLength(1);
 });
 
@@ -45,6 +48,47 @@ test('a current station shows slack water and the greatest flood and ebb', async
   await expect(phone.getReadout('Rate of stream, 7.2 knots, Ebb')).toBeVisible();
   await expect(phone.getReadout('Slack water, 10:59')).toBeVisible();
   await expect(phone.page.getByRole('group', { name: /^Max flood \d{3}°T, 13:52, 5.7 knots/ })).toBeVisible();
+});
+
+test('a secondary port typed in UTC is corrected, shown in local time, and can be edited and deleted', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await phone.tapButtons('Tides');
+  await phone.getRadio('Almanac').click();
+  await phone.tapButtons('Type new tides');
+  await phone.fillFields({ Name: 'Braye', Time: '0300', Height: '6' });
+  await phone.tapButtons('Add');
+  await phone.fillFields({ Time: '0900', Height: '7' });
+  await phone.getRadio('UTC').click();
+  await phone.tapButtons('Save');
+  await expect(phone.getText('the high water must be the higher one')).toBeVisible();
+  await phone.getSwitch('Secondary port').click();
+  for (const event of ['HW', 'LW']) {
+    await phone.fillFields({ [`First ${event} time`]: '0000', [`First ${event} difference`]: '-0020' });
+    await phone.fillFields({ [`Second ${event} time`]: '0600', [`Second ${event} difference`]: '+0010' });
+  }
+  for (const [level, height, difference] of [
+    ['MHWS', '6.8', '-0.6'],
+    ['MHWN', '5.2', '-0.2'],
+    ['MLWS', '0.8', '0'],
+    ['MLWN', '2', '+0.2'],
+  ]) {
+    await phone.fillFields({ [`${level} height`]: height, [`${level} difference`]: difference });
+  }
+  await phone.fillFields({ Height: '1,4' });
+  await phone.tapButtons('Save');
+  await expect(phone.getReadout('High water, 03:55, 5.6 metres')).toBeVisible();
+  await expect(phone.getReadout('Low water, 09:55, 1.5 metres')).toBeVisible();
+  await expect(phone.getReadout('Tide height, unknown')).toBeVisible();
+  await phone.page.getByRole('slider').click({ position: { x: 132.5, y: 100 } });
+  await expect(phone.getText('Falling')).toBeVisible();
+
+  await phone.tapButtons('Edit almanac entries', 'Remove Low', 'Save');
+  await expect(phone.getText('No curve for this day')).toBeVisible();
+  await expect(phone.getReadout('High water, 03:55, 5.6 metres')).toBeVisible();
+  await phone.tapButtons('Edit almanac entries', 'Delete these tides', 'Confirm');
+  await expect(phone.getField('Search stations')).toBeVisible();
 });
 
 test('under keel clearance warns below the margin but not at it, and applies an allowance', async ({ openPhone }) => {
@@ -136,6 +180,8 @@ test('after buying Premium, typed tides give a sill’s windows, its clearance a
 
 test('a saved pilot book rule stays readable after Premium lapses', async ({ openPhone, server }) => {
   const phone = await openPhone({ serverUrl: server.url });
+  const entitlement = { premium: true, expiresAt: '2027-07-09T00:00:00Z', source: 'development' };
+  await phone.page.route('**/premium/activate', (route) => route.fulfill({ json: entitlement }));
   await phone.tapButtons('Tide Gate', 'Buy Premium', 'Choose tide station');
   await pickStation(phone, 'dover kingdom', 'Dover');
   await phone.getRadio('Time rule').click();
@@ -144,7 +190,7 @@ test('a saved pilot book rule stays readable after Premium lapses', async ({ ope
   await phone.tapButtons('Save');
   await expect(phone.getText('Saved in My gates')).toBeVisible();
 
-  await phone.simulator.setPhoneState({ isOnline: false, wallClockOffsetMs: 500 * 86_400_000 });
+  await phone.simulator.setPhoneState({ isOnline: false, ownsPremium: false, wallClockOffsetMs: 500 * 86_400_000 });
   await phone.restartApp();
   await expect(phone.getButton('Tide Gate, Premium')).toBeVisible();
   await phone.tapButtons('Tides', 'My gates', 'Alderney Race');

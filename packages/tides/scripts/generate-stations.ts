@@ -14,19 +14,20 @@ import {
   selectConstituents,
   selectCurrentStations,
   selectDatum,
+  selectName,
   selectTideStations,
 } from './select-stations';
 
 const DATABASE_DIRECTORY_URL = new URL('../../', import.meta.resolve('@neaps/tide-database'));
 const OUTPUT_DIRECTORY_URL = new URL('../src/data/', import.meta.url);
 const MODIFICATION_NOTICE =
-  'This app leaves out some stations and constituents, rounds the rest, and computes its own predictions. NOAA’s data is in the public domain. The results are not the official tables of NOAA or of any other hydrographic office.';
+  'This app leaves out some stations and constituents, corrects some names, rounds the rest, and computes its own predictions. NOAA’s data is in the public domain. The results are not the official tables of NOAA or of any other hydrographic office.';
 
 type IndexByText = Map<string, number>;
 
 const constituentIndexes: IndexByText = new Map();
 
-function internText(indexes: IndexByText, text: string): number {
+function getTextIndex(indexes: IndexByText, text: string): number {
   if (!indexes.has(text)) indexes.set(text, indexes.size);
   return indexes.get(text)!;
 }
@@ -41,22 +42,22 @@ function encodeStation(station: Station, reference: Station, meanValue: number, 
   // Some records have a numeric administrative code in place of the region's name.
   const area = [...new Set([station.region, station.country])].filter((part) => part && !/\d/.test(part)).join(', ');
   const constituents = selectConstituents(reference).map(({ name, amplitude, phase }) => ({
-    definitionIndex: internText(constituentIndexes, resolveConstituent(name).name),
+    definitionIndex: getTextIndex(constituentIndexes, resolveConstituent(name).name),
     amplitude,
     phaseDeg: phase,
   }));
   return [
     station.id,
-    station.name,
-    createNameSearchText(station.name),
-    internText(texts, area),
-    internText(texts, createSearchText(area)),
+    selectName(station),
+    createNameSearchText(selectName(station)),
+    getTextIndex(texts, area),
+    getTextIndex(texts, createSearchText(area)),
     roundNumber(station.latitude, 4),
     roundNumber(station.longitude, 4),
-    internText(texts, station.timezone),
-    internText(texts, station.attribution),
+    getTextIndex(texts, station.timezone),
+    getTextIndex(texts, station.attribution),
     roundNumber(meanValue, 3),
-    internText(texts, packConstituents(constituents)),
+    getTextIndex(texts, packConstituents(constituents)),
   ];
 }
 
@@ -65,7 +66,7 @@ function encodeTideStation(station: Station, texts: IndexByText): TideStationRow
   const { time, height } = station.offsets ?? {};
   return [
     ...encodeStation(station, station, meanLevelM, texts),
-    internText(texts, datum),
+    getTextIndex(texts, datum),
     isEstimated(station) ? 1 : 0,
     time && height ? [time.high, time.low, roundNumber(height.high, 4), roundNumber(height.low, 4), height.type] : null,
   ];
@@ -106,7 +107,7 @@ function serializeTable<Row>(
 ): string {
   const texts: IndexByText = new Map();
   const rows = stations
-    .toSorted((left, right) => left.name.localeCompare(right.name, 'en'))
+    .toSorted((left, right) => selectName(left).localeCompare(selectName(right), 'en'))
     .map((station) => encodeRow(station, texts));
   // Hermes stores a string with any non-ASCII character as UTF-16, which doubles its size.
   return JSON.stringify({ texts: [...texts.keys()], rows } satisfies StationTable<Row>).replace(

@@ -2,8 +2,13 @@ import { allStations, stations, stationsById, type HarmonicConstituent, type Sta
 
 const MINIMUM_MAIN_AMPLITUDE_M = 0.05;
 const MAXIMUM_MINOR_AMPLITUDE_M = 0.09;
-/** In order: an hour early, a wrong longitude, no chart datum. */
-const FAULTY_ID_PATTERN = /^(ticon\/hong_kong-329-|ticon\/tubuai-113-|noaa\/8519024$)/;
+const FAULTY_ID_PREFIXES = [
+  'ticon/hong_kong-329-', // An hour early.
+  'ticon/vigo-208a-', // M2 is an hour earlier than in the port's two other records.
+  'ticon/settlement_point-257-', // M2 is 87 minutes later than in NOAA's constants.
+  'ticon/tubuai-113-', // Wrong longitude.
+  'noaa/8519024', // No chart datum.
+];
 const GAUGE_ZERO_ID_PATTERN = /-bodc$|-refmar$|^ticon\/brest-822-/;
 
 /** By source. Most of TICON's use another phase convention; Kartverket's are under 5 mm. */
@@ -20,8 +25,8 @@ export function isEstimated(station: Station): boolean {
 
 function isUsableTideStation(station: Station): boolean {
   const { kind, license, harmonic_constituents: constituents } = station;
-  if (kind !== 'tide' || !license.commercial_use || constituents.length === 0 || FAULTY_ID_PATTERN.test(station.id))
-    return false;
+  const isFaulty = FAULTY_ID_PREFIXES.some((prefix) => station.id.startsWith(prefix));
+  if (kind !== 'tide' || !license.commercial_use || constituents.length === 0 || isFaulty) return false;
   if (!isEstimated(station)) return true;
   const getAmplitudeM = (name: string): number =>
     constituents.find((constituent) => constituent.name === name)?.amplitude ?? 0;
@@ -61,6 +66,18 @@ export function selectCurrentStations(): Station[] {
       station.license.commercial_use &&
       getCurrentReference(station).harmonic_constituents.length > 0,
   );
+}
+
+/**
+ * Seven Channel Coastal Observatory records (ids ending in -cco) carry another station's name in the database, such as
+ * "Port Isaac" for the Severn Bridge gauge. Their ids agree with their positions and constants.
+ */
+export function selectName({ id, name, source }: Station): string {
+  if (!id.endsWith('-cco')) return name;
+  return source.id
+    .split('-')[0]!
+    .replaceAll('_', ' ')
+    .replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
 }
 
 export function selectConstituents(station: Station): HarmonicConstituent[] {

@@ -17,13 +17,13 @@ const MINOR_PAIR_RANGE_M = 0.03;
 
 /** Drops each adjacent pair that NOAA's tables omit: one that is close in both time and height, or out of order. */
 export function dropMinorPairs(extremes: readonly TideExtreme[]): TideExtreme[] {
-  const keptExtremes: TideExtreme[] = [];
+  const majorExtremes: TideExtreme[] = [];
   extremes.forEach((extreme) => {
-    const previous = keptExtremes[keptExtremes.length - 1];
-    if (previous && isMinorPair(previous, extreme)) keptExtremes.pop();
-    else keptExtremes.push(extreme);
+    const previous = majorExtremes[majorExtremes.length - 1];
+    if (previous && isMinorPair(previous, extreme)) majorExtremes.pop();
+    else majorExtremes.push(extreme);
   });
-  return keptExtremes;
+  return majorExtremes;
 }
 
 function isMinorPair(first: TideExtreme, second: TideExtreme): boolean {

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS, type TimeRange } from '@skipper/geo';
 import { sampleAcrossYears, sampleSeries } from './sampling';
-import { differentiateSeries, getYearSeries, type HarmonicConstants } from './year-series';
+import { computeDerivativeSeries, getYearSeries, type HarmonicConstants } from './year-series';
 
 const SCAN_STEP_MS = 30 * MINUTE_MS;
 const CONVERGED_STEP_MS = 30 * SECOND_MS;
@@ -61,7 +61,7 @@ export function findRoots(constants: HarmonicConstants, kind: RootKind, range: T
   const startMs = Math.floor(range.startMs / SCAN_STEP_MS) * SCAN_STEP_MS;
   const sampleCount = Math.ceil((range.endMs - startMs) / SCAN_STEP_MS) + 1;
   const samples = sampleAcrossYears(constants, { startMs, sampleCount }, SCAN_STEP_MS, (series, ...grid) =>
-    sampleSeries(kind === 'zero' ? series : differentiateSeries(series), ...grid),
+    sampleSeries(kind === 'zero' ? series : computeDerivativeSeries(series), ...grid),
   );
   const roots: Root[] = [];
   let previousSample = samples[0]!;

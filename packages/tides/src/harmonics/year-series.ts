@@ -83,7 +83,7 @@ export function evaluateSeries({ startMs, meanValue, terms }: YearSeries, timest
 }
 
 /** Returns the series of the rate of change per millisecond. */
-export function differentiateSeries({ startMs, endMs, terms }: YearSeries): YearSeries {
+export function computeDerivativeSeries({ startMs, endMs, terms }: YearSeries): YearSeries {
   return {
     startMs,
     endMs,

@@ -1,35 +1,31 @@
-import type { Position, TimeRange } from '@skipper/geo';
-import type { TideSource } from '@skipper/tides';
+import type { TimeRange } from '@skipper/geo';
+import type { TideSource, TideStation } from '@skipper/tides';
+import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import { Button } from '../../ui/controls/Button';
 import { Chip } from '../../ui/controls/Chip';
 import { Row } from '../../ui/layout/Stack';
 import { Caption } from '../../ui/text/Text';
-import { useUnits } from '../../ui/units';
-import { formatRangeOffset, formatStationDistance, joinDetails } from './tide-text';
+import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
+import { formatRangeOffset, joinDetails } from './tide-text';
 import { useStationDistanceNm } from './use-tide-source';
 
 const DISTANT_STATION_NM = 15;
 
-/** Renders nothing while the station is near the boat, or the boat's position is unknown. */
-export function DistantStationChip({ station }: { station: Position | null }): ReactNode {
-  const units = useUnits();
-  const distanceNm = useStationDistanceNm(station);
-  if (distanceNm === null || distanceNm <= DISTANT_STATION_NM) return null;
+/** Marks an estimated station, and one that is far from the boat. Renders nothing for any other source. */
+export function StationCautions({ station }: { station: TideStation | null }): ReactNode {
+  const isDistant = (useStationDistanceNm(station) ?? 0) > DISTANT_STATION_NM;
+  if (!isDistant && !station?.isEstimated) return null;
   return (
-    <Row>
-      <View style={{ flexShrink: 1 }}>
-        <Chip
-          tone="warning"
-          icon={TriangleAlert}
-          text={`${formatStationDistance(units, distanceNm)}: your tide may differ`}
-        />
-      </View>
-    </Row>
+    <FontScaleLimit maximum={1.3}>
+      <Row canWrap gap="xs">
+        {station?.isEstimated && <Chip icon={Info} text="Estimated station" />}
+        {isDistant && <Chip tone="warning" icon={TriangleAlert} text="Far from the boat" />}
+      </Row>
+    </FontScaleLimit>
   );
 }
 

@@ -4,7 +4,7 @@ import { ListRow } from '../../ui/controls/ListRow';
 import { useUnits } from '../../ui/units';
 import { LoadFailureBanner } from '../LoadFailureBanner';
 import { formatStationDistance, joinDetails } from './tide-text';
-import { DistantStationChip, EditAlmanacButton } from './TideNotes';
+import { EditAlmanacButton } from './TideNotes';
 import { useStationDistanceNm, type TideSourceFieldState } from './use-tide-source';
 
 /** Shows the tide source of a calculator, and opens the picker of stations and almanacs. */
@@ -37,7 +37,7 @@ export function TideSourceField({ field }: { field: TideSourceFieldState }): Rea
         aria-label={`Change station, ${source.name}, ${detail}`}
         onPress={field.openPicker}
       />
-      {field.isInherited && <DistantStationChip station={station} />}
+
       <EditAlmanacButton source={source} />
     </>
   );

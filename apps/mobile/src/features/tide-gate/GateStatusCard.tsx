@@ -1,4 +1,4 @@
-import { DAY_MS, formatClockTime, formatDate, formatWeekday, type TimeRange } from '@skipper/geo';
+import { DAY_MS, formatClockTime, formatDate, formatUtcOffset, formatWeekday, type TimeRange } from '@skipper/geo';
 import { computeClearance, type Gate } from '@skipper/tides';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -69,6 +69,11 @@ export function GateStatusCard({
           weight="strong"
           color={color}
         >{`${status?.title ?? 'When can you pass?'}${changeMs === null ? '' : ', until'}`}</Caption>
+        {gate && (
+          <Caption align="right" style={{ flexGrow: 1, flexShrink: 0 }}>
+            {formatUtcOffset(changeMs ?? nowMs, timeZone)}
+          </Caption>
+        )}
       </Row>
       <Row>
         <Readout

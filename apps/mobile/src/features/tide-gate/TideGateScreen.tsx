@@ -6,8 +6,8 @@ import { useRef, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { Screen } from '../../components/screen/Screen';
 import { describeGate } from '../../components/tides/gate-text';
-import { formatRangeOffset, joinDetails } from '../../components/tides/tide-text';
-import { PredictionNote } from '../../components/tides/TideNotes';
+import { joinDetails } from '../../components/tides/tide-text';
+import { PredictionNote, StationCautions } from '../../components/tides/TideNotes';
 import { TideSourceField } from '../../components/tides/TideSourceField';
 import { useSelectedDay } from '../../components/tides/use-selected-day';
 import { useTideSourceField } from '../../components/tides/use-tide-source';
@@ -28,6 +28,7 @@ import { useConfirmation } from '../../ui/feedback/confirmation';
 import { NAME_FORMAT } from '../../ui/fields/text-formats';
 import { TextField } from '../../ui/fields/TextField';
 import { readFieldValues, useField } from '../../ui/fields/use-field';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Caption } from '../../ui/text/Text';
 import { useUnits } from '../../ui/units';
 import { GateDay } from './GateDay';
@@ -46,6 +47,7 @@ function GateEditor({ savedGate }: { savedGate: SavedGate | undefined }): ReactN
   const { tideGates } = useServices();
   const navigation = useAppNavigation();
   const units = useUnits();
+  const { isWide } = useWindowLayout();
   const isPremium = useIsPremium();
   const { requirePremium } = useTools();
   const requestConfirmation = useConfirmation();
@@ -88,6 +90,7 @@ function GateEditor({ savedGate }: { savedGate: SavedGate | undefined }): ReactN
       onConfirm: () => runAction(() => tideGates.deleteGate(id).then(leaveScreen)),
     });
 
+  const gateDay = source && <GateDay source={source} condition={condition} day={day} />;
   const notes = gate && (
     <>
       <Caption align="center">
@@ -101,21 +104,20 @@ function GateEditor({ savedGate }: { savedGate: SavedGate | undefined }): ReactN
   return (
     <Screen
       title="Tide Gate"
-      subtitle={joinDetails(
-        savedGate?.name,
-        source && `${source.name} tides`,
-        source && formatRangeOffset(day.range, timeZone),
-      )}
+      subtitle={joinDetails(savedGate?.name, source && `${source.name} tides`)}
       headerAction={<IconButton icon={List} label="My gates" onPress={() => navigation.navigate('TideGateList')} />}
       errorMessage={errorMessage}
-      renderSummary={() => <GateStatusCard gate={gate} missingText={missingText} day={day} timeZone={timeZone} />}
+      renderSummary={() => (
+        <>
+          <GateStatusCard gate={gate} missingText={missingText} day={day} timeZone={timeZone} />
+          {isWide && gateDay}
+        </>
+      )}
       footer={source && <DayNavigator {...day} />}
     >
-      {source ? (
-        <GateDay source={source} condition={condition} day={day} />
-      ) : (
-        isPremium && !sourceField.isLoading && <TideSourceField field={sourceField} />
-      )}
+      {sourceField.isInherited && <StationCautions station={source?.station ?? null} />}
+      {!isWide && gateDay}
+      {!source && isPremium && !sourceField.isLoading && <TideSourceField field={sourceField} />}
       {isPremium ? (
         <>
           <GateFields form={form} />

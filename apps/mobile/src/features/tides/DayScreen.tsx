@@ -18,6 +18,12 @@ import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { useTheme } from '../../ui/theme/theme';
 import type { DayCursor } from './use-day-cursor';
 
+const SHORT_WINDOW_DP = 600;
+
+export function useChartHeightDp(): number {
+  return useWindowLayout().heightDp < SHORT_WINDOW_DP ? 110 : 190;
+}
+
 interface DayScreenProps extends HeaderProps {
   readonly day: SelectedDay;
   readonly cursor: DayCursor;
@@ -92,7 +98,7 @@ export function CursorReadout({ label, quantity, chip, captions }: CursorReadout
         <Readout
           label={label}
           isLabelHidden
-          size={heightDp < 600 ? 'medium' : 'large'}
+          size={heightDp < SHORT_WINDOW_DP ? 'medium' : 'large'}
           widthShare={0.6}
           spokenState={chip?.text}
           quantity={quantity}

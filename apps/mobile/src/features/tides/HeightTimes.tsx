@@ -3,12 +3,11 @@ import { findHeightBounds, findHeightCrossings, type TideSource } from '@skipper
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, type ReactNode } from 'react';
-import { createTideHeightFormat, describeMissingField } from '../../components/tides/tide-formats';
+import { createTideHeightFormat } from '../../components/tides/tide-formats';
 import { formatPredictedTime, getEventRange } from '../../components/tides/tide-text';
 import { Chip } from '../../ui/controls/Chip';
 import { NumberField } from '../../ui/fields/NumberField';
 import { useField } from '../../ui/fields/use-field';
-import { Card } from '../../ui/layout/Card';
 import { Section } from '../../ui/layout/Section';
 import { Row } from '../../ui/layout/Stack';
 import { Caption } from '../../ui/text/Text';
@@ -34,7 +33,8 @@ export const HeightTimes = memo(function HeightTimes({
   const crossings = heightM === null ? [] : findHeightCrossings(source, heightM, getEventRange(range));
 
   function describeResult(): string | null {
-    if (heightM === null) return describeMissingField(field, 'height');
+    if (heightM === null)
+      return field.isValid ? 'Enter a height to see when the tide reaches it.' : 'Check the height.';
     const bounds = findHeightBounds(source, range);
     if (!bounds) return 'Only times between your almanac entries are listed.';
     if (crossings.length > 0) return null;
@@ -44,20 +44,18 @@ export const HeightTimes = memo(function HeightTimes({
   const resultText = describeResult();
   return (
     <Section title="Times of a height">
-      <Card>
-        <Row canWrap>
-          {crossings.map(({ timestampMs, type }) => (
-            <Chip
-              key={timestampMs}
-              tone="accent"
-              icon={CROSSING_CHIPS[type].icon}
-              text={`${formatPredictedTime(timestampMs, source.timeZone)} ${CROSSING_CHIPS[type].text}`}
-            />
-          ))}
-          {resultText ? <Caption>{resultText}</Caption> : null}
-        </Row>
-        <NumberField label="Height" field={field} />
-      </Card>
+      <NumberField label="Height" field={field} />
+      <Row canWrap>
+        {crossings.map(({ timestampMs, type }) => (
+          <Chip
+            key={timestampMs}
+            tone="accent"
+            icon={CROSSING_CHIPS[type].icon}
+            text={`${formatPredictedTime(timestampMs, source.timeZone)} ${CROSSING_CHIPS[type].text}`}
+          />
+        ))}
+        {resultText ? <Caption>{resultText}</Caption> : null}
+      </Row>
     </Section>
   );
 });

@@ -28,7 +28,7 @@ import { Section } from '../../ui/layout/Section';
 import { Column } from '../../ui/layout/Stack';
 import { Caption } from '../../ui/text/Text';
 import { useUnits } from '../../ui/units';
-import { CursorField, CursorReadout, DayScreen, describeCursor } from './DayScreen';
+import { CursorField, CursorReadout, DayScreen, describeCursor, useChartHeightDp } from './DayScreen';
 import { EventTable } from './EventTable';
 import { StationDetails } from './StationDetails';
 import { useDayCursor } from './use-day-cursor';
@@ -76,9 +76,9 @@ function StreamDay({ station }: { station: CurrentStation }): ReactNode {
   const streamType = velocityKn === null ? null : classifyVelocity(velocityKn);
   const speed = units.formatSpeed(velocityKn && Math.abs(velocityKn));
   const panel: ChartPanel = {
-    heightDp: 190,
+    heightDp: useChartHeightDp(),
     series: [{ points, style: 'solid' }],
-    limits: [{ value: 0, label: 'Slack' }],
+    limits: [{ value: 0, label: '' }],
     markers: dayEvents
       .filter(({ type, isMinimum }) => type !== 'slack' && !isMinimum)
       .map((event) => ({

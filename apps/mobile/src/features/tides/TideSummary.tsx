@@ -14,7 +14,7 @@ import type { ChipProps } from '../../ui/controls/Chip';
 import { Banner } from '../../ui/feedback/Banner';
 import { Column } from '../../ui/layout/Stack';
 import { useUnits } from '../../ui/units';
-import { CursorReadout, describeCursor } from './DayScreen';
+import { CursorReadout, describeCursor, useChartHeightDp } from './DayScreen';
 import type { DayCursor } from './use-day-cursor';
 
 function describeTrend(heightM: number, next: TideExtreme): ChipProps {
@@ -45,7 +45,7 @@ export function TideSummary({
     cursorMs === null || heightM === null ? [] : source.findExtremes({ startMs: cursorMs, endMs: cursorMs + DAY_MS });
   const captions = describeCursor(cursorMs, day.nowMs, timeZone, next && { ...next, name: EXTREME_NAMES[next.type] });
   const panel: ChartPanel = {
-    heightDp: 190,
+    heightDp: useChartHeightDp(),
     series: [{ points }],
     ...createExtremeMarkers(units, extremes, timeZone),
     formatGridValue: (value) =>

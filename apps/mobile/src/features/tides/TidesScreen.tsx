@@ -5,7 +5,7 @@ import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { Screen } from '../../components/screen/Screen';
 import { SavedGatesRow } from '../../components/tides/SavedGatesRow';
 import { EXTREME_NAMES, formatStationDistance, getEventRange, joinDetails } from '../../components/tides/tide-text';
-import { DistantStationChip, EditAlmanacButton, PredictionNote } from '../../components/tides/TideNotes';
+import { EditAlmanacButton, PredictionNote, StationCautions } from '../../components/tides/TideNotes';
 import { useSelectedDay } from '../../components/tides/use-selected-day';
 import { useStationDistanceNm, useTideSource } from '../../components/tides/use-tide-source';
 import { useAppNavigation } from '../../hooks/use-navigation';
@@ -44,7 +44,7 @@ function TideDay({ source }: { source: TideSource }): ReactNode {
   return (
     <DayScreen
       title="Tides"
-      subtitle={joinDetails(source.name, distanceText, station ? station.isEstimated && 'estimated' : 'almanac')}
+      subtitle={joinDetails(source.name, distanceText, !station && 'almanac')}
       headerAction={
         <IconButton icon={Search} label="Change station" onPress={() => navigation.navigate('TideSourcePicker')} />
       }
@@ -52,7 +52,7 @@ function TideDay({ source }: { source: TideSource }): ReactNode {
       cursor={cursor}
       summary={
         <Column gap="xs">
-          <DistantStationChip station={station} />
+          <StationCautions station={station} />
           <TideSummary source={source} day={day} cursor={cursor} heightM={heightM} extremes={extremes} />
         </Column>
       }
@@ -76,7 +76,7 @@ function TideDay({ source }: { source: TideSource }): ReactNode {
         <StationDetails station={station} datum={source.datum}>
           {station.isEstimated && (
             <Banner
-              title="Estimated station"
+              title="These tides are estimates"
               message={`Worked out from tide gauge records, not from official tables. Its datum may differ from your chart’s, so clearances and gates allow an extra ${units.formatLength(source.allowanceM).text}.`}
             />
           )}

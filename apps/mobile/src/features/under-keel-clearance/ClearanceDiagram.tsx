@@ -9,13 +9,13 @@ import { useTheme } from '../../ui/theme/theme';
 import { SPACING_DP, STROKE_WIDTH_DP } from '../../ui/theme/tokens';
 import { useUnits } from '../../ui/units';
 
-const HEIGHT_DP = 146;
+const HEIGHT_DP = 152;
 const BOAT_X_DP = 76;
 const DIMENSION_X_DP = BOAT_X_DP + 60;
 const MAXIMUM_GAP_DP = 44;
 const MAXIMUM_OVERLAP_DP = 10;
 const BRIDGE_DECK_DP = 12;
-const WATERLINE_DP = { depth: 70, bridge: 126 } as const;
+const WATERLINE_DP = { depth: 76, bridge: 124 } as const;
 
 /** A schematic: the gap grows with the clearance, but is not to scale. */
 export function ClearanceDiagram({

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@skipper/geo';
 import Waves from 'lucide-react-native/icons/waves';
 import { useState, type ReactNode } from 'react';
 import { createTideHeightFormat, describeMissingField } from '../../components/tides/tide-formats';
-import { PredictionNote } from '../../components/tides/TideNotes';
+import { PredictionNote, StationCautions } from '../../components/tides/TideNotes';
 import { TideSourceField } from '../../components/tides/TideSourceField';
 import { useTideSourceField, type TideSourceFieldState } from '../../components/tides/use-tide-source';
 import { useRoundedTimeMs, useTimeZone } from '../../hooks/use-time';
@@ -55,6 +55,7 @@ export function TideHeightFields({ form }: { form: TideHeightForm }): ReactNode 
       {form.isPredicted && (
         <>
           <TideSourceField field={form.sourceField} />
+          <StationCautions station={source?.station ?? null} />
           <DateTimeField label="Crossing" field={form.timeField} />
           {source && timestampMs !== null && (
             <PredictionNote source={source} range={{ startMs: timestampMs, endMs: timestampMs }} />

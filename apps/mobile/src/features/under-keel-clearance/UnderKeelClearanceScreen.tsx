@@ -8,12 +8,15 @@ import { Choice } from '../../ui/controls/Choice';
 import { Banner } from '../../ui/feedback/Banner';
 import { Card } from '../../ui/layout/Card';
 import { Row } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Readout } from '../../ui/text/Readout';
 import { Caption } from '../../ui/text/Text';
+import { useTheme } from '../../ui/theme/theme';
 import { useUnits } from '../../ui/units';
 import { ClearanceDiagram } from './ClearanceDiagram';
 import { TideHeightFields, useTideHeightForm } from './TideHeightFields';
 
+const MINIMUM_FULL_HEIGHT_DP = 760;
 const KIND_OPTIONS = [
   { value: 'depth', label: 'Keel' },
   { value: 'bridge', label: 'Bridge' },
@@ -26,6 +29,8 @@ const LABELS = {
 
 export function UnderKeelClearanceScreen(): ReactNode {
   const units = useUnits();
+  const { heightDp } = useWindowLayout();
+  const { fontScale } = useTheme();
   const [kind, setKind] = useState<ClearanceLimit['kind']>('depth');
   const form = useClearanceForm(kind, 'Margin');
   const tideForm = useTideHeightForm();
@@ -41,6 +46,9 @@ export function UnderKeelClearanceScreen(): ReactNode {
         }
       : null;
   const isBelowMargin = result?.isSufficient === false;
+
+  // In a short window the warning takes the diagram's space, so that it needs no scrolling.
+  const hasDiagram = !isBelowMargin || heightDp / fontScale >= MINIMUM_FULL_HEIGHT_DP;
 
   const renderSummary = ({ isCompact }: { isCompact: boolean }): ReactNode => (
     <>
@@ -63,7 +71,7 @@ export function UnderKeelClearanceScreen(): ReactNode {
           />
         </Row>
         <Caption>{result?.working ?? form.missingText ?? tideForm.missingText}</Caption>
-        {!isCompact && <ClearanceDiagram kind={kind} clearance={result} />}
+        {!isCompact && hasDiagram && <ClearanceDiagram kind={kind} clearance={result} />}
       </Card>
       {isBelowMargin && (
         <Banner

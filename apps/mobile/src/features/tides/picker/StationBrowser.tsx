@@ -1,6 +1,5 @@
 import { computeDistanceNm, type Position } from '@skipper/geo';
 import { searchStations, sortStationsByDistance } from '@skipper/tides';
-import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../../components/LoadFailureBanner';
 import { LocationPrompt } from '../../../components/LocationPrompt';

@@ -1,11 +1,11 @@
 import { METERS_PER_NM, type Position } from '@skipper/geo';
 import { findNearestStation } from '@skipper/tides';
-import { Fragment, memo, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useContentStyle } from '../../../components/screen/ScreenBody';
 import type { Point } from '../../../ui/drawing/geometry';
 import { SvgDot } from '../../../ui/drawing/SvgDot';
-import { SvgBadge, SvgLabel } from '../../../ui/drawing/SvgLabel';
+import { estimateLabelWidthDp, SvgBadge, SvgLabel } from '../../../ui/drawing/SvgLabel';
 import { BoatMarker } from '../../../ui/map/BoatMarker';
 import { MapView } from '../../../ui/map/MapView';
 import { WORLD_FOCUS, type Viewport } from '../../../ui/map/viewport';
@@ -16,7 +16,8 @@ import { StationRow, type ListedStation } from './StationRow';
 
 const FOCUS_RADIUS_M = 40 * METERS_PER_NM;
 const CELL_SIZE_DP = 20;
-const MAXIMUM_LABELLED_COUNT = 12;
+const MAXIMUM_LABELLED_COUNT = 40;
+const LABEL_HEIGHT_DP = 20;
 
 interface StationMapProps {
   readonly stations: readonly ListedStation[];
@@ -40,14 +41,26 @@ const StationLayer = memo(function StationLayer({
     const cellKey = `${Math.floor(x / CELL_SIZE_DP)} ${Math.floor(y / CELL_SIZE_DP)}`;
     if (!markersByCell.has(cellKey)) markersByCell.set(cellKey, { x, y, name: station.name });
   }
-  return [...markersByCell].map(([cellKey, { x, y, name }]) => (
-    <Fragment key={cellKey}>
-      <SvgDot x={x} y={y} />
-      {markersByCell.size <= MAXIMUM_LABELLED_COUNT && (
-        <SvgLabel x={x} y={y - 20} weight="strong" color="text" text={name} />
-      )}
-    </Fragment>
-  ));
+  const markers = [...markersByCell.values()];
+  const labelledMarkers: typeof markers = [];
+  for (const marker of markers.length <= MAXIMUM_LABELLED_COUNT ? markers : []) {
+    const isOverlapping = labelledMarkers.some(
+      ({ x, y, name }) =>
+        Math.abs(y - marker.y) < LABEL_HEIGHT_DP &&
+        Math.abs(x - marker.x) < estimateLabelWidthDp(`${name}  ${marker.name}`) / 2,
+    );
+    if (!isOverlapping) labelledMarkers.push(marker);
+  }
+  return (
+    <>
+      {markers.map(({ x, y }, index) => (
+        <SvgDot key={index} x={x} y={y} />
+      ))}
+      {labelledMarkers.map(({ x, y, name }, index) => (
+        <SvgLabel key={index} x={x} y={y - LABEL_HEIGHT_DP} weight="strong" color="text" text={name} />
+      ))}
+    </>
+  );
 });
 
 /** A tap marks the nearest station, and the row under the map picks it. */
@@ -64,7 +77,7 @@ export function StationMap({ stations, initialStation, boatPosition, onSelect }:
           <BoatMarker point={viewport.projectPosition(boatPosition)} headingDeg={null} accuracyDp={14} />
         )}
         {marker && <SvgDot x={marker.x} y={marker.y} color="accent" />}
-        {marker && <SvgBadge {...marker} y={marker.y - 20} color="accent" />}
+        {marker && <SvgBadge {...marker} y={marker.y - LABEL_HEIGHT_DP} color="accent" />}
       </>
     );
   }

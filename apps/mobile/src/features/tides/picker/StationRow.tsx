@@ -20,6 +20,12 @@ interface StationRowProps {
   readonly onSelect: (station: ListedStation) => void;
 }
 
+/** Many NOAA stations share a name, so their number is shown. */
+function describeOrigin(station: ListedStation): string | null {
+  if ('isEstimated' in station && station.isEstimated) return 'estimated';
+  return station.id.startsWith('noaa/') ? station.id.replace('noaa/', 'NOAA ') : null;
+}
+
 export function StationRow({ station, boatPosition, onSelect }: StationRowProps): ReactNode {
   const { tideSources } = useServices();
   const { colors } = useTheme();
@@ -29,7 +35,7 @@ export function StationRow({ station, boatPosition, onSelect }: StationRowProps)
     <Row gap="none" align="stretch" style={{ backgroundColor: colors.surface, borderRadius: CORNER_RADIUS_DP.control }}>
       <ListRow
         title={station.name}
-        detail={joinDetails(distanceText, 'isEstimated' in station && station.isEstimated && 'estimated', station.area)}
+        detail={[station.area, joinDetails(distanceText, describeOrigin(station))].filter(Boolean).join('\n')}
         accessory={null}
         style={{ flex: 1, paddingRight: 0 }}
         onPress={() => onSelect(station)}
