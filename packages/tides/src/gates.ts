@@ -51,6 +51,9 @@ function findLimitRanges(limit: ClearanceLimit, source: TideSource, range: TimeR
   const limitHeightM = computeLimitHeightM(limit, allowanceM);
   const direction = limit.kind === 'depth' ? 1 : -1;
   const { startMs, values } = source.sampleCurve(padRange(range, CURVE_STEP_MS));
+  // Only a harmonic curve is interpolated between samples; a half-cosine curve equals predictHeightM.
+  const getExactHeightM = (index: number): number =>
+    (source.isCurveApproximate ? values[index] : source.predictHeightM(startMs + index * CURVE_STEP_MS))!;
   const openRanges: TimeRange[] = [];
   let openedMs: number | null = null;
   // The index past the last sample closes a window that is still open.
@@ -59,8 +62,7 @@ function findLimitRanges(limit: ClearanceLimit, source: TideSource, range: TimeR
     const surplusM = ((values[index] ?? NaN) - limitHeightM) * direction;
     const isOpen =
       surplusM > CURVE_TOLERANCE_M ||
-      (surplusM > -CURVE_TOLERANCE_M &&
-        computeClearance(limit, source.predictHeightM(timestampMs)!, allowanceM).isSufficient);
+      (surplusM > -CURVE_TOLERANCE_M && computeClearance(limit, getExactHeightM(index), allowanceM).isSufficient);
     if (isOpen) {
       openedMs ??= timestampMs;
     } else if (openedMs !== null) {

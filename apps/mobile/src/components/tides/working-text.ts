@@ -1,11 +1,15 @@
-import { computeClearance, computeLimitHeightM, type ClearanceLimit } from '@skipper/tides';
+import type { ClearanceLimit } from '@skipper/tides';
 import type { FormattedQuantity, UnitFormatter } from '../../format/unit-formatter';
 
 type Term = readonly [name: string, valueM: number];
 
 const trimZero = ({ value }: FormattedQuantity): string => value.replace(/0$/, '');
 
-function formatSum(units: UnitFormatter, terms: readonly Term[], result: FormattedQuantity): string {
+function formatSum(units: UnitFormatter, terms: readonly Term[]): string {
+  const result = units.formatLength(
+    terms.reduce((sumM, [, valueM]) => sumM + valueM, 0),
+    { fractionDigits: 2 },
+  );
   const termTexts = terms
     .filter(([name, valueM]) => name !== 'allowance' || valueM !== 0)
     .map(
@@ -43,11 +47,7 @@ export function formatClearanceWorking(
           ['allowance', -allowanceM],
           ['air draft', -limit.airDraftM],
         ];
-  return formatSum(
-    units,
-    terms,
-    units.formatLength(computeClearance(limit, tideHeightM, allowanceM).clearanceM, { fractionDigits: 2 }),
-  );
+  return formatSum(units, terms);
 }
 
 /** 'Tide needed: 1.8 draft + 0.5 clearance + 4.2 drying = 6.5 m' */
@@ -67,6 +67,6 @@ export function formatLimitWorking(units: UnitFormatter, limit: ClearanceLimit, 
           ['clearance', -limit.marginM],
           ['allowance', -allowanceM],
         ];
-  const result = units.formatLength(computeLimitHeightM(limit, allowanceM), { fractionDigits: 2 });
-  return `${limit.kind === 'depth' ? 'Tide needed' : 'Highest tide'}: ${formatSum(units, terms, result)}`;
+
+  return `${limit.kind === 'depth' ? 'Tide needed' : 'Highest tide'}: ${formatSum(units, terms)}`;
 }
