@@ -81,6 +81,25 @@ CREATE TABLE `user_settings` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `tide_almanacs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`name` text NOT NULL,
+	`time_zone` text NOT NULL,
+	`table_time_zone` text NOT NULL,
+	`extremes` text NOT NULL,
+	`secondary_port` text
+);
+--> statement-breakpoint
+CREATE TABLE `tide_gates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`name` text NOT NULL,
+	`source_reference` text NOT NULL,
+	`condition` text NOT NULL,
+	`follows_vessel` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `vessels` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at_ms` integer NOT NULL,
