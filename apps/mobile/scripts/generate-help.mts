@@ -8,7 +8,7 @@ import { readGuidePages } from './guide-pages.mjs';
 /** The app's dependencies, and the development dependencies whose data or fonts it bundles. */
 const PACKAGE_SELECTOR = [
   '[name="@skipper/mobile"] .prod:not(.workspace):not(.optional)',
-  ...['@expo-google-fonts/inter', '@neaps/tide-database', 'world-atlas'].map((name) => `[name="${name}"]`),
+  ...['@expo-google-fonts/inter', 'world-atlas'].map((name) => `[name="${name}"]`),
 ].join();
 const COPYRIGHT_PATTERN = /^\W*copyright (\(c\)|©|\d).*$/gim;
 

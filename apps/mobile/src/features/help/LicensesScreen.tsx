@@ -1,3 +1,4 @@
+import { loadTideDataCredits } from '@skipper/tides';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
@@ -6,7 +7,8 @@ import { Caption } from '../../ui/text/Text';
 
 async function loadRows(): Promise<{ text: string; isNotice: boolean }[]> {
   const { default: licenses } = await import('./licenses.generated.json');
-  return licenses.flatMap(({ notices, text }) => [
+  const tideLicenses = (await loadTideDataCredits()).map(({ title, text }) => ({ notices: [title], text }));
+  return [...tideLicenses, ...licenses].flatMap(({ notices, text }) => [
     ...notices.map((notice) => ({ text: notice, isNotice: true })),
     { text, isNotice: false },
   ]);
