@@ -54,10 +54,18 @@ export function TimeChart(props: TimeChartProps): ReactNode {
     onCursorChange?.(clampNumber(Math.round(timestampMs / cursorStepMs) * cursorStepMs, startMs, endMs));
   const handleTouch = ({ x }: { x: number }): void =>
     setCursor(startMs + ((x - leftDp) / (rightDp - leftDp)) * (endMs - startMs));
-  const gestureOptions = { runOnJS: true, enabled: onCursorChange !== undefined, onActivate: handleTouch };
+  const enabled = onCursorChange !== undefined;
+  // The worklets Babel plugin rejects a spread in a gesture hook's argument.
   const gesture = useCompetingGestures(
-    usePanGesture({ ...gestureOptions, activeOffsetX: [-8, 8], failOffsetY: [-16, 16], onUpdate: handleTouch }),
-    useTapGesture({ ...gestureOptions, maxDistance: 8 }),
+    usePanGesture({
+      runOnJS: true,
+      enabled,
+      onActivate: handleTouch,
+      activeOffsetX: [-8, 8],
+      failOffsetY: [-16, 16],
+      onUpdate: handleTouch,
+    }),
+    useTapGesture({ runOnJS: true, enabled, onActivate: handleTouch, maxDistance: 8 }),
   );
   const sliderProps = onCursorChange && {
     'aria-valuenow': cursorText ? Math.round((100 * (cursorMs - startMs)) / (endMs - startMs)) : 0,
