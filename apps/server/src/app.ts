@@ -2,6 +2,7 @@ import { ENDPOINTS } from '@skipper/api';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
 import { ApiError } from './errors';
+import { drainConnectionsOnClose } from './http/drain-connections';
 import { handleError } from './http/error-handler';
 import { buildOpenApiDocument } from './http/openapi';
 import { registerEndpoints } from './http/router';
@@ -22,6 +23,8 @@ export function buildApp(context: ServerContext): FastifyInstance {
     // A request that arrives on an open connection during shutdown can carry an alarm, so it is served.
     return503OnClosing: false,
   });
+
+  drainConnectionsOnClose(app);
 
   // Clients commonly send the JSON content type on a request that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -23,6 +23,7 @@ export const PUSH_TITLES: Readonly<Record<PushType, string>> = {
   drag_warning: 'Anchor may be dragging',
   shallow_water: 'Shallow water',
   high_wind: 'High wind',
+  instruments_lost: 'Instrument data lost',
   low_battery: 'Boat phone battery low',
   boat_silent: 'Boat phone silent',
   test: 'Test alert',

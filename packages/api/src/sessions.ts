@@ -7,7 +7,15 @@ export const MAX_RECEIVER_COUNT = 5;
 export const MAX_ALARMS_PER_POST = 20;
 export const SESSION_CODE_LENGTH = 6;
 
-const ALARM_CAUSES = ['anchor_drag', 'gps_lost', 'drag_warning', 'shallow_water', 'high_wind', 'low_battery'] as const;
+const ALARM_CAUSES = [
+  'anchor_drag',
+  'gps_lost',
+  'drag_warning',
+  'shallow_water',
+  'high_wind',
+  'instruments_lost',
+  'low_battery',
+] as const;
 export const ALERT_TYPES = [...ALARM_CAUSES, 'boat_silent', 'test'] as const;
 export const END_REASONS = ['ended', 'expired'] as const;
 

@@ -38,6 +38,8 @@ export function formatPushBody({ data, vesselName, report, hasCleared, lengthUni
       return `${boat} ${is} in shallow water${depthM === null ? '' : `: ${formatLength(depthM, 1)}`}.`;
     case 'high_wind':
       return `${boat} ${is} in strong wind${windSpeedKn === null ? '' : `: ${Math.round(windSpeedKn)} kn`}.`;
+    case 'instruments_lost':
+      return `${boat} ${has} no instrument data for the depth or wind alarm.`;
     case 'low_battery':
       return batteryLevel === null
         ? `${boat} ${has} a low phone battery on board.`

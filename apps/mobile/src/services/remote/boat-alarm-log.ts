@@ -12,6 +12,7 @@ const CAUSES_BY_ALARM_ID: Readonly<Record<string, AlarmCause>> = {
   [ANCHOR_ALARM_IDS.lowBattery]: 'low_battery',
   [ANCHOR_ALARM_IDS.shallowWater]: 'shallow_water',
   [ANCHOR_ALARM_IDS.highWind]: 'high_wind',
+  [ANCHOR_ALARM_IDS.instrumentsLost]: 'instruments_lost',
 };
 
 const occurrenceSchema = v.object({

@@ -26,6 +26,11 @@ const ALERT_STYLES: Record<AlertType, Pick<AlarmDefinition, 'body' | 'sound' | '
     priority: ALARM_PRIORITY.caution,
   },
   high_wind: { body: 'The wind is above the limit set aboard.', sound: 'warning', priority: ALARM_PRIORITY.caution },
+  instruments_lost: {
+    body: 'The depth or wind alarm aboard cannot ring.',
+    sound: 'warning',
+    priority: ALARM_PRIORITY.caution,
+  },
   low_battery: { body: 'The watch stops when it runs out.', sound: 'warning', priority: ALARM_PRIORITY.caution },
   test: {
     body: 'The boat can reach this phone. This is only a test.',
