@@ -1,0 +1,14 @@
+import { strFromU8 } from 'fflate';
+
+/** gzip, zip and bzip2. */
+const ARCHIVE_SIGNATURES = ['\x1f\x8b', 'PK\x03\x04', 'BZh'];
+const EDITION_OFFSET = 7;
+
+/** Whether headerBytes start an archive or contain a GRIB 1 or 2 indicator. It does not load the reader. */
+export function hasGribSignature(headerBytes: Uint8Array): boolean {
+  const text = strFromU8(headerBytes, true);
+  return (
+    ARCHIVE_SIGNATURES.some((signature) => text.startsWith(signature)) ||
+    [...text.matchAll(/GRIB/g)].some(({ index }) => [1, 2].includes(headerBytes[index + EDITION_OFFSET] ?? 0))
+  );
+}
