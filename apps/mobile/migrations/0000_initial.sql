@@ -114,3 +114,26 @@ CREATE TABLE `vessels` (
 	`default_scope` real,
 	`is_active` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `forecast_cache` (
+	`id` text PRIMARY KEY NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`fetched_at_ms` integer NOT NULL,
+	`requested_day_count` integer NOT NULL,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `grib_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`file_name` text NOT NULL,
+	`imported_at_ms` integer NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`summary` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pressure_readings` (
+	`timestamp_ms` integer PRIMARY KEY NOT NULL,
+	`pressure_hpa` real NOT NULL,
+	`source` text NOT NULL
+);
