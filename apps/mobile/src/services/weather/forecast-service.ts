@@ -84,7 +84,7 @@ export function createForecastService(
       .slice(0, MAXIMUM_FORECAST_COUNT - 1);
     const evictedIds = store.getState().flatMap((forecast) => (retained.includes(forecast) ? [] : forecast.id));
     store.setState([convertRow(row), ...retained], true);
-    persistence.saveState(`forecast:${row.id}`, 'the forecast', async (orm) => {
+    persistence.saveState(`forecast:${row.id}`, 'forecast', async (orm) => {
       await orm.delete(forecastCache).where(inArray(forecastCache.id, evictedIds));
       await orm.insert(forecastCache).values(row);
     });
