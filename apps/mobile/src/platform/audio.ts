@@ -22,7 +22,7 @@ export interface PlaybackListener {
 export interface Audio {
   /**
    * Requires the microphone permission. onEnd reports that the recording ended by itself: at maximumDurationMs, or
-   * by an error or an interruption.
+   * by an error. It reports an interruption, such as a call, at the next getLevelDb.
    */
   startRecording(options: { readonly maximumDurationMs: number; readonly onEnd: () => void }): Promise<RecordingHandle>;
   /** Plays uri from startMs. The returned function stops playback and releases the player. */

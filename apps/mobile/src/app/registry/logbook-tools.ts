@@ -1,3 +1,1 @@
-import type { ToolDescriptor } from '../../components/tools/tool-descriptor';
-
-export const LOGBOOK_TOOLS: readonly ToolDescriptor[] = [];
+export const LOGBOOK_TOOLS: readonly ToolDescriptor[] = [logbookTool, snapshotTool, voiceRecorderTool, cloudScannerTool, backupTool];

@@ -1,1 +1,15 @@
-export type LogbookRoutes = Record<never, never>;
+export type LogbookRoutes = {
+  /** voyageId filters the entries. */
+  Logbook: { readonly voyageId: string | null } | undefined;
+  LogEntry: { readonly entryId: string };
+  LogEntryForm: { readonly entryId: string } | undefined;
+  Voyages: undefined;
+  Voyage: { readonly voyageId: string };
+  VoyageExport: { readonly voyageId: string };
+  NewVoyage: { readonly title: string } | undefined;
+  /** With no entryId, the screen takes a snapshot. */
+  Snapshot: { readonly entryId: string } | undefined;
+  VoiceRecorder: undefined;
+  CloudScanner: undefined;
+  Backup: undefined;
+};

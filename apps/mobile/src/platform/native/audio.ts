@@ -53,6 +53,7 @@ export function createNativeAudio(loadAudio: () => typeof import('expo-audio'), 
       // The recorder resets its duration when it ends, so the last reading is extrapolated.
       let reading = { durationMs: 0, monotonicTimeMs: clock.getMonotonicTimeMs() };
       let finalDurationMs: number | null = null;
+      let wasCapturing = false;
       let pendingRecording: Promise<AudioRecording> | null = null;
       const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished, hasError }) => {
         if (finalDurationMs !== null || !(isFinished || hasError)) return;
@@ -63,7 +64,7 @@ export function createNativeAudio(loadAudio: () => typeof import('expo-audio'), 
       async function finishRecording(): Promise<AudioRecording> {
         subscription.remove();
         try {
-          const durationMs = finalDurationMs ?? recorder.getStatus().durationMillis;
+          const durationMs = finalDurationMs ?? (recorder.getStatus().durationMillis || reading.durationMs);
           if (finalDurationMs === null) await recorder.stop();
           return { uri, durationMs: Math.round(Math.min(durationMs, maximumDurationMs)) };
         } finally {
@@ -74,7 +75,10 @@ export function createNativeAudio(loadAudio: () => typeof import('expo-audio'), 
       return {
         getLevelDb() {
           if (pendingRecording || finalDurationMs !== null) return SILENCE_DB;
-          const { durationMillis, metering = SILENCE_DB } = recorder.getStatus();
+          const { durationMillis, isRecording: isCapturing, metering = SILENCE_DB } = recorder.getStatus();
+          // A call pauses the recorder with no event, so the pause is detected here.
+          if (wasCapturing && !isCapturing) onEnd();
+          wasCapturing = isCapturing;
           if (durationMillis > 0) reading = { durationMs: durationMillis, monotonicTimeMs: clock.getMonotonicTimeMs() };
           return Math.max(SILENCE_DB, metering);
         },

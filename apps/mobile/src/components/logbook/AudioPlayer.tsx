@@ -1,0 +1,46 @@
+interface AudioPlayerProps {
+  readonly mediaName: string;
+  readonly durationMs: number | null;
+  readonly waveform: string | null;
+}
+
+/** Plays and pauses a stored recording. It pauses when its screen is covered or an alarm rings. */
+export function AudioPlayer({ mediaName, durationMs, waveform }: AudioPlayerProps): ReactNode {
+  const { alarms, platform } = useServices();
+  const { value: uri, hasFailed } = useMediaUri(mediaName);
+  const [status, setStatus] = useState<'paused' | 'playing' | 'failed'>('paused');
+  const [positionMs, setPositionMs] = useState(0);
+  const isAlarmRinging = useStore(alarms.store, (state) => state.some((alarm) => alarm.isRinging));
+  const isVisible = useContext(VisibilityContext);
+  const isPlaying = status === 'playing';
+  if (isPlaying && (isAlarmRinging || !isVisible)) setStatus('paused');
+
+  const startPlayback = useEffectEvent((playedUri: string) =>
+    platform.audio.playAudio(playedUri, positionMs, {
+      onProgress: setPositionMs,
+      onEnd(error) {
+        if (error) platform.logger.logError(`playAudio failed: mediaName=${mediaName}`, error);
+        setStatus(error ? 'failed' : 'paused');
+        setPositionMs(0);
+      },
+    }),
+  );
+  useEffect(() => (isPlaying && uri ? startPlayback(uri) : undefined), [isPlaying, uri]);
+
+  const timeText = formatStopwatch(positionMs || (durationMs ?? 0));
+  return (
+    <>
+      <Touchable
+        label={`${isPlaying ? 'Pause' : 'Play'}, ${timeText}`}
+        background="surface"
+        style={{ flexDirection: 'row', alignItems: 'center', gap: SPACING_DP.md, paddingHorizontal: SPACING_DP.lg }}
+        onPress={() => setStatus(isPlaying ? 'paused' : 'playing')}
+      >
+        <Icon icon={isPlaying ? Pause : Play} color="accent" />
+        <Waveform waveform={waveform ?? ''} activeFraction={durationMs ? positionMs / durationMs : 0} heightDp={36} />
+        <Caption style={{ fontVariant: ['tabular-nums'] }}>{timeText}</Caption>
+      </Touchable>
+      {(hasFailed || status === 'failed') && <Caption color="alarm">Couldn’t play this recording.</Caption>}
+    </>
+  );
+}

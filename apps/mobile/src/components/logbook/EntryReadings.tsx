@@ -1,0 +1,30 @@
+/** The position and the readings of an entry. A snapshot also shows which are missing. */
+export function EntryReadings({ entry }: { entry: LogEntry }): ReactNode {
+  const units = useUnits();
+  const position = getEntryPosition(entry);
+  const fixAgeText = describeFixAge(entry);
+  const readouts = listEntryReadings(entry, units, entry.type === 'snapshot');
+  return (
+    <Card isInstrument={readouts.length > 0}>
+      <Column gap="none">
+        <Caption>{entry.accuracyM === null ? 'Position' : `Position, ±${units.formatRange(entry.accuracyM).text}`}</Caption>
+        <Text size={readouts.length > 0 ? 'title' : 'body'} weight="bold" selectable>
+          {position ? units.formatPosition(position) : 'No position'}
+        </Text>
+      </Column>
+      {fixAgeText ? (
+        <Row>
+          <Chip icon={TriangleAlert} tone="warning" text={`GPS ${fixAgeText}`} />
+        </Row>
+      ) : null}
+      {readouts.length > 0 && <ReadoutRow readouts={readouts} />}
+    </Card>
+  );
+}
+
+export function SharePositionButton({ entry }: { entry: LogEntry }): ReactNode {
+  const { lifecycle, platform } = useServices();
+  const units = useUnits();
+  const sharePosition = (): void => lifecycle.runTask('shareText', () => platform.sharing.shareText(formatPositionReport(entry, units)));
+  return getEntryPosition(entry) && <Button icon={Share2} label="Share position" onPress={sharePosition} />;
+}

@@ -1,0 +1,6 @@
+/** Resolves a stored media file or thumbnail. value is undefined until the URI belongs to fileName. */
+export function useMediaUri(fileName: string): AsyncValue<string> {
+  const { fileStore } = useServices().platform;
+  const uri = useAsyncValue(useCallback(() => fileStore.getUri(getMediaPath(fileName)), [fileStore, fileName]));
+  return uri.isLoading ? { ...uri, value: undefined, hasFailed: false } : uri;
+}

@@ -1,0 +1,30 @@
+const PICTURE_ASPECT_RATIO = 4 / 3;
+
+function StoredVideo({ mediaName }: { mediaName: string }): ReactNode {
+  const { VideoView } = useServices().platform.camera;
+  const { value: uri } = useMediaUri(mediaName);
+  const [isPlaying, setIsPlaying] = useState(false);
+  const isVisible = useContext(VisibilityContext);
+  if (isPlaying && !isVisible) setIsPlaying(false);
+  if (isPlaying && uri) return <VideoView uri={uri} />;
+  return (
+    <>
+      <StoredImage fileName={getThumbnailName(mediaName)} label="Video" resizeMode="contain" />
+      <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
+        <IconButton variant="primary" icon={Play} label="Play video" onPress={() => setIsPlaying(true)} />
+      </Column>
+    </>
+  );
+}
+
+/** A photo, a video or a recording at full size. */
+export function MediaView({ mediaName, durationMs, waveform = null }: { mediaName: string; durationMs: number | null; waveform?: string | null }): ReactNode {
+  const { contentWidthDp } = useWindowLayout();
+  const mediaType = getMediaType(mediaName);
+  if (mediaType === 'audio') return <AudioPlayer mediaName={mediaName} durationMs={durationMs} waveform={waveform} />;
+  return (
+    <PictureFrame key={mediaName} label={mediaType} heightDp={contentWidthDp / PICTURE_ASPECT_RATIO}>
+      {mediaType === 'video' ? <StoredVideo mediaName={mediaName} /> : <StoredImage fileName={mediaName} label="Photo" resizeMode="contain" />}
+    </PictureFrame>
+  );
+}

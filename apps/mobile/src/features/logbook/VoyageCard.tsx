@@ -1,0 +1,66 @@
+const SKETCH_SIZE_DP = 68;
+const SKETCH_PADDING_DP = 7;
+/** The card's content width from which the sketch fits beside the three readouts. */
+const MINIMUM_SKETCH_LAYOUT_WIDTH_DP = 320;
+
+function TrackSketch({ voyageId }: { voyageId: string }): ReactNode {
+  const { colors, fontScale } = useTheme();
+  const { contentWidthDp } = useWindowLayout();
+  const outline = useTrackOutline(voyageId);
+  const plotSizeDp = SKETCH_SIZE_DP - 2 * SKETCH_PADDING_DP;
+  const plot = useMemo(() => outline && computeTrackPlot(outline, plotSizeDp, plotSizeDp), [outline, plotSizeDp]);
+  if (!plot || contentWidthDp < MINIMUM_SKETCH_LAYOUT_WIDTH_DP * fontScale) return null;
+  const originDp = -SKETCH_SIZE_DP / 2;
+  return (
+    <Svg width={SKETCH_SIZE_DP} height={SKETCH_SIZE_DP} viewBox={`${originDp} ${originDp} ${SKETCH_SIZE_DP} ${SKETCH_SIZE_DP}`} style={{ marginTop: -SPACING_DP.xl }}>
+      <Path d={plot.path} fill="none" stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
+      <Circle cx={plot.start.x} cy={plot.start.y} r={3.5} fill={colors.text} />
+      <SvgDot {...plot.end} color="ok" />
+    </Svg>
+  );
+}
+
+export function RunReadouts({ run }: { run: Run }): ReactNode {
+  return (
+    <Row canWrap align="flex-start" justify="space-between" style={{ flexGrow: 1, flexShrink: 1 }}>
+      {listRunReadings(run, useUnits()).map((readout) => (
+        <Readout key={readout.label} {...readout} />
+      ))}
+    </Row>
+  );
+}
+
+interface VoyageCardProps {
+  readonly title: string;
+  readonly caption?: string;
+  /** The card shows the figures of voyage, or else those of season. */
+  readonly voyage?: Voyage;
+  readonly season: Season;
+}
+
+/** Heads the logbook: its title chooses the voyage filter, and its figures open the voyage. */
+export function VoyageCard({ title, caption, voyage, season }: VoyageCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const run = voyage ?? season;
+  const figures = listRunReadings(run, useUnits()).map(({ label, quantity }) => `${label} ${quantity.spokenText}`);
+  const openVoyages = (): void => navigation.navigate('Voyages');
+  return (
+    <Card isInstrument style={{ gap: 0, paddingTop: 0, paddingBottom: SPACING_DP.sm }}>
+      <Touchable label={`Voyages, showing ${title}`} style={{ justifyContent: 'center', paddingTop: SPACING_DP.sm }} onPress={openVoyages}>
+        <Row>
+          <Text size="heading" weight="bold">{title}</Text>
+          <Icon icon={ChevronDown} />
+        </Row>
+        {caption ? <Caption color="accent">{caption}</Caption> : null}
+      </Touchable>
+      <Touchable
+        label={`${voyage ? 'Open voyage' : 'Season totals'}, ${figures.join(', ')}`}
+        style={{ flexDirection: 'row', alignItems: 'center', gap: SPACING_DP.sm }}
+        onPress={voyage ? () => navigation.navigate('Voyage', { voyageId: voyage.id }) : openVoyages}
+      >
+        <RunReadouts run={run} />
+        {voyage && <TrackSketch voyageId={voyage.id} />}
+      </Touchable>
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+const INTERRUPTION_TITLES: Readonly<Record<Exclude<StopCause, 'user'>, string>> = {
+  alarm: 'An alarm stopped the recording',
+  background: 'Leaving the app stopped the recording',
+  system: 'The time limit or a call stopped the recording',
+};
+
+function LevelMeter(): ReactNode {
+  const { elapsedMs, waveform } = useStore(useServices().voiceRecorder.store);
+  useScreenAwake();
+  return (
+    <Card isInstrument>
+      <Readout label="Recording" size="large" align="center" quantity={createQuantity(formatStopwatch(elapsedMs))} />
+      <Waveform waveform={waveform} activeFraction={1} heightDp={96} />
+      <Caption align="center">{`Up to ${formatDuration(MAXIMUM_RECORDING_DURATION_MS)}`}</Caption>
+    </Card>
+  );
+}
+
+function StoredRecordings(): ReactNode {
+  const { recordings } = useServices();
+  const navigation = useAppNavigation();
+  const timeZone = useTimeZone();
+  const { value: rows, hasFailed } = useLiveQuery(useMemo(() => recordings.queryRecordings(), [recordings]));
+  const [chosenId, setChosenId] = useState<string>();
+  const [isSaved, setIsSaved] = useState(false);
+  if (!rows) return hasFailed && <LoadFailureBanner />;
+  const selected = isSaved ? undefined : (rows.find(({ id }) => id === chosenId) ?? rows[0]);
+
+  function selectRecording(recordingId: string): void {
+    setChosenId(recordingId);
+    setIsSaved(false);
+  }
+
+  return (
+    <>
+      {isSaved && <Banner tone="ok" icon={Check} title="Saved to the logbook" action={{ label: 'Open logbook', onPress: () => navigation.popTo('Logbook') }} />}
+      {rows.length === 0 && <EmptyState title="Speak your log" message="Record a note and turn it into text. The sound never leaves this phone." />}
+      {rows.map((row) =>
+        row !== selected ? (
+          <ListRow
+            key={row.id}
+            icon={Mic}
+            title={formatDateTime(row.recordedAtMs, timeZone)}
+            detail={`${formatStopwatch(row.durationMs)} · ${row.entryId ? 'text in the logbook' : 'not in the logbook'}`}
+            onPress={() => selectRecording(row.id)}
+          />
+        ) : (
+          <RecordingPanel key={row.id} recording={row} onSave={() => setIsSaved(true)} />
+        ),
+      )}
+    </>
+  );
+}
+
+export function VoiceRecorderScreen(): ReactNode {
+  const { store, startRecording, stopRecording } = useServices().voiceRecorder;
+  const { runAction, errorMessage } = useAction('That didn’t work. Another app may be using the microphone, or the storage may be full.');
+  const phase = useStore(store, (state) => state.phase);
+  const stopCause = useStore(store, (state) => state.stopCause);
+  const { action, ...buttonProps } = {
+    idle: { label: 'Record', icon: Mic, action: startRecording },
+    recording: { label: 'Stop', icon: Square, action: stopRecording },
+    unsaved: { label: 'Retry', action: stopRecording },
+  }[phase];
+  return (
+    <Screen title="Voice Recorder" errorMessage={errorMessage} footer={<Button variant="primary" {...buttonProps} isFlexible onPress={() => runAction(action)} />}>
+      <LowStorageBanner />
+      {phase === 'unsaved' && <Banner tone="warning" title="Recording not saved yet" message="Free some storage, then tap Retry." />}
+      {phase === 'idle' && stopCause && stopCause !== 'user' && <Banner title={INTERRUPTION_TITLES[stopCause]} message="What you said is kept." />}
+      {phase === 'recording' ? <LevelMeter /> : <StoredRecordings />}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+export type TableRow = Record<string, unknown>;
+
+export interface RestoreContext {
+  /** When the backup was made. Whatever was open then ends at this time. */
+  readonly createdAtMs: number;
+  /** Starts as the phone's active vessel. */
+  activeVesselId: string | null;
+}
+
+interface MergeRules<Row> {
+  /**
+   * For rows that form one list with their parent, such as a route's waypoints. Where the backup's parent row wins,
+   * its rows replace the phone's; elsewhere they are ignored. Editing the list must update the parent's updatedAtMs.
+   */
+  readonly replacesWithParent?: SQLiteTable;
+  /** Adjusts a validated row before the merge. Returning null skips it; throwing refuses the backup. */
+  prepareRow?(row: Row, context: RestoreContext): Row | null;
+}
+
+export interface BackupTable extends MergeRules<TableRow> {
+  readonly table: SQLiteTable;
+}
+
+function includeTable<Table extends SQLiteTable>(table: Table, rules: MergeRules<Table['$inferSelect']> = {}): BackupTable {
+  return { table, ...rules };
+}
+
+function validateTrack(text: string): string {
+  const points = decodeTrack(text);
+  const isValid = points.every((point) => isValidPosition(point) && v.is(TIME_SCHEMA, point.timestampMs));
+  if (!isValid) throw new RangeError('track must hold valid positions and times');
+  return text;
+}
+
+/**
+ * The tables that a backup holds, in any order. Rows merge by primary key: the later updatedAtMs wins, and in a table
+ * with no such column the phone's row stays. The files that a mediaName column names are included.
+ */
+export const BACKUP_TABLES: readonly BackupTable[] = [
+  includeTable(userSettings),
+  includeTable(vessels, {
+    prepareRow(row, context) {
+      if (row.isActive) context.activeVesselId ??= row.id;
+      return { ...row, isActive: row.id === context.activeVesselId };
+    },
+  }),
+  includeTable(anchorWatches, {
+    prepareRow: (row, { createdAtMs }) => (row.armedAtMs === null && row.endedAtMs === null ? null : { ...row, endedAtMs: row.endedAtMs ?? createdAtMs }),
+  }),
+  includeTable(anchorTrackChunks, { prepareRow: (row) => ({ ...row, points: validateTrack(row.points) }) }),
+  includeTable(anchorAlarms),
+  includeTable(mobEvents, { prepareRow: (row, { createdAtMs }) => ({ ...row, recoveredAtMs: row.recoveredAtMs ?? createdAtMs }) }),
+  includeTable(mobMarks, { replacesWithParent: mobEvents }),
+  includeTable(voyages, { prepareRow: (row, { createdAtMs }) => ({ ...row, endedAtMs: row.endedAtMs ?? createdAtMs }) }),
+  includeTable(voyageTrackChunks, { prepareRow: (row) => ({ ...row, outline: validateTrack(row.outline), points: validateTrack(row.points) }) }),
+  includeTable(logEntries),
+  includeTable(voiceRecordings),
+];
+
+/** Caches and the state of this phone. A test requires every table of the database to be here or in BACKUP_TABLES. */
+export const EXCLUDED_TABLES: readonly SQLiteTable[] = [deviceSettings, logDrafts, pendingMedia];
