@@ -166,6 +166,19 @@ describe('voice notes', () => {
     expect(await handle.stopRecording()).toEqual({ uri: 'file:///note.m4a', durationMs: 600_000 });
   });
 
+  test('reports once that a call paused the recorder, and keeps what was recorded', async () => {
+    const { audio, recorder } = createAudioFixture();
+    const onEnd = vi.fn();
+    const handle = await audio.startRecording({ maximumDurationMs: 600_000, onEnd });
+    for (const isRecording of [false, true, false, false]) {
+      recorder.getStatus = () => ({ durationMillis: 4000, isRecording });
+      handle.getLevelDb();
+    }
+    expect(onEnd).toHaveBeenCalledOnce();
+    expect(await handle.stopRecording()).toEqual({ uri: 'file:///note.m4a', durationMs: 4000 });
+    expect(recorder.stop).toHaveBeenCalledOnce();
+  });
+
   test('releases a recorder that cannot be prepared', async () => {
     const { audio, recorder } = createAudioFixture();
     recorder.prepareToRecordAsync.mockRejectedValue(new Error('microphone busy'));

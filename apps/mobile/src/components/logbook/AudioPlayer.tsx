@@ -1,3 +1,16 @@
+import { formatStopwatch } from '@skipper/geo';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useServices } from '../../hooks/use-services';
+import { useStore, VisibilityContext } from '../../hooks/use-store';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Icon } from '../../ui/text/Icon';
+import { Caption } from '../../ui/text/Text';
+import { SPACING_DP } from '../../ui/theme/tokens';
+import { useMediaUri } from './use-media-uri';
+import { Waveform } from './Waveform';
+
 interface AudioPlayerProps {
   readonly mediaName: string;
   readonly durationMs: number | null;

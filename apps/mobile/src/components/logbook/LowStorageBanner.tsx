@@ -1,3 +1,9 @@
+import type { ReactNode } from 'react';
+import { useAsyncValue } from '../../hooks/use-async-value';
+import { useServices } from '../../hooks/use-services';
+import { formatStorageSize } from '../../services/media/media-store';
+import { Banner } from '../../ui/feedback/Banner';
+
 export function LowStorageBanner(): ReactNode {
   const freeBytes = useAsyncValue(useServices().media.getLowFreeBytes).value;
   if (typeof freeBytes !== 'number') return null;

@@ -1,3 +1,5 @@
+import type { SkyAssessment, SkyFamily, SkyInterpretation, SkyType } from '@skipper/clouds';
+
 interface SkyDescription {
   readonly name: string;
   /** What it can mean for a sailor in the next hours. No text says that the weather is safe. */
@@ -68,16 +70,24 @@ export const SKY_TYPE_DESCRIPTIONS: Readonly<Record<SkyType, SkyDescription & { 
 };
 
 const SKY_FAMILY_DESCRIPTIONS: Readonly<Record<SkyFamily, SkyDescription>> = {
-  'rain-or-storm': { name: 'Rain or storm cloud', meaning: 'Expect rain and poor visibility, and be ready for squalls.' },
+  'rain-or-storm': {
+    name: 'Rain or storm cloud',
+    meaning: 'Expect rain and poor visibility, and be ready for squalls.',
+  },
   high: { name: 'High cloud', meaning: 'If it thickens and the barometer falls, a front may arrive within a day.' },
   middle: { name: 'Mid-level cloud', meaning: 'If it thickens or lowers, rain and more wind may follow within hours.' },
   'low-layer': { name: 'Low layer cloud', meaning: 'Drizzle is possible, and visibility can drop quickly.' },
   fair: { name: 'Clear sky or cumulus', meaning: 'Expect gusts near any cloud, and watch for heaps that grow tall.' },
 };
 
-const UNCERTAIN_DESCRIPTION: SkyDescription = { name: 'Hard to tell', meaning: 'No type stands out. Compare the sky with the descriptions.' };
+const UNCERTAIN_DESCRIPTION: SkyDescription = {
+  name: 'Hard to tell',
+  meaning: 'No type stands out. Compare the sky with the descriptions.',
+};
 
-export const REJECTION_MESSAGES: Readonly<Record<Exclude<SkyInterpretation['outcome'], 'sky'>, { title: string; message: string }>> = {
+export const REJECTION_MESSAGES: Readonly<
+  Record<Exclude<SkyInterpretation['outcome'], 'sky'>, { title: string; message: string }>
+> = {
   dark: { title: 'Too dark', message: 'The scanner needs daylight. Check that nothing covers the lens.' },
   blank: { title: 'The picture is blank', message: 'It shows no detail. Wipe the lens and try again.' },
   overexposed: { title: 'Overexposed', message: 'Point the camera away from the sun and try again.' },
@@ -92,22 +102,39 @@ export function formatProbability(probability: number): string {
 }
 
 /** What leads the result: the user's choice, the likely type, its family, or that neither is known. */
-export function describeLead({ lead, candidates: [candidate], family }: SkyAssessment, chosenType: SkyType | null): SkyDescription & { readonly probability?: number } {
+export function describeLead(
+  { lead, candidates: [candidate], family }: SkyAssessment,
+  chosenType: SkyType | null,
+): SkyDescription & { readonly probability?: number } {
   if (chosenType) return SKY_TYPE_DESCRIPTIONS[chosenType];
-  if (lead === 'type' && candidate) return { ...SKY_TYPE_DESCRIPTIONS[candidate.label], probability: candidate.probability };
-  return lead === 'family' ? { ...SKY_FAMILY_DESCRIPTIONS[family.label], probability: family.probability } : UNCERTAIN_DESCRIPTION;
+  if (lead === 'type' && candidate)
+    return { ...SKY_TYPE_DESCRIPTIONS[candidate.label], probability: candidate.probability };
+  return lead === 'family'
+    ? { ...SKY_FAMILY_DESCRIPTIONS[family.label], probability: family.probability }
+    : UNCERTAIN_DESCRIPTION;
 }
 
 /** null when the chance is small, or cumulonimbus already leads the result. */
 export function describeStormChance(assessment: SkyAssessment, chosenType: SkyType | null): string | null {
   const isLeading = describeLead(assessment, chosenType).name === SKY_TYPE_DESCRIPTIONS.cumulonimbus.name;
-  return assessment.isCumulonimbusPossible && !isLeading ? `${formatProbability(assessment.cumulonimbusProbability)} chance of cumulonimbus` : null;
+  return assessment.isCumulonimbusPossible && !isLeading
+    ? `${formatProbability(assessment.cumulonimbusProbability)} chance of cumulonimbus`
+    : null;
 }
 
-export function describeScanEntry(assessment: SkyAssessment, chosenType: SkyType | null): { title: string; text: string } {
+export function describeScanEntry(
+  assessment: SkyAssessment,
+  chosenType: SkyType | null,
+): { title: string; text: string } {
   const { name, meaning, probability } = describeLead(assessment, chosenType);
-  const candidates = assessment.candidates.map((candidate) => `${SKY_TYPE_DESCRIPTIONS[candidate.label].name} ${formatProbability(candidate.probability)}`);
-  const lines = [describeStormChance(assessment, chosenType), (chosenType ?? probability) && meaning, `Scanner: ${candidates.join(', ')}`];
+  const candidates = assessment.candidates.map(
+    (candidate) => `${SKY_TYPE_DESCRIPTIONS[candidate.label].name} ${formatProbability(candidate.probability)}`,
+  );
+  const lines = [
+    describeStormChance(assessment, chosenType),
+    (chosenType ?? probability) && meaning,
+    `Scanner: ${candidates.join(', ')}`,
+  ];
   const source = chosenType ? 'by eye' : probability && formatProbability(probability);
   return { title: `Sky: ${[name, source].filter(Boolean).join(', ')}`, text: lines.filter(Boolean).join('\n') };
 }

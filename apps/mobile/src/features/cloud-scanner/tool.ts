@@ -1,3 +1,7 @@
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import type { ToolDescriptor } from '../../components/tools/tool-descriptor';
+import { CloudScannerScreen } from './CloudScannerScreen';
+
 export const cloudScannerTool: ToolDescriptor = {
   id: 'cloud-scanner',
   title: 'Cloud Scanner',

@@ -1,3 +1,25 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import Film from 'lucide-react-native/icons/film';
+import Images from 'lucide-react-native/icons/images';
+import Mic from 'lucide-react-native/icons/mic';
+import Video from 'lucide-react-native/icons/video';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTools } from '../../components/tools/use-tools';
+import { useAction } from '../../hooks/use-action';
+import { useAppNavigation } from '../../hooks/use-navigation';
+import { useIsPremium } from '../../hooks/use-premium';
+import { useServices } from '../../hooks/use-services';
+import type { LogDraft } from '../../services/logbook/entry-editor';
+import { getMediaType } from '../../services/media/media-paths';
+import { Button } from '../../ui/controls/Button';
+import { Banner } from '../../ui/feedback/Banner';
+import { Column, Row } from '../../ui/layout/Stack';
+import { Caption } from '../../ui/text/Text';
+import { useTheme } from '../../ui/theme/theme';
+import { MediaView } from './MediaView';
+
 const ATTACHMENT_OPTIONS = [
   { label: 'Take photo', icon: CameraIcon, kind: 'photo', source: 'camera' },
   { label: 'Choose photo', icon: Images, kind: 'photo', source: 'library' },
@@ -6,7 +28,13 @@ const ATTACHMENT_OPTIONS = [
 ] as const;
 
 /** The new entry's photo or video, or the buttons that add one. */
-export function AttachmentPanel({ draft, action }: { draft?: LogDraft; action: ReturnType<typeof useAction> }): ReactNode {
+export function AttachmentPanel({
+  draft,
+  action,
+}: {
+  draft?: LogDraft;
+  action: ReturnType<typeof useAction>;
+}): ReactNode {
   const { entryEditor } = useServices();
   const navigation = useAppNavigation();
   const { requirePremium } = useTools();
@@ -17,7 +45,11 @@ export function AttachmentPanel({ draft, action }: { draft?: LogDraft; action: R
     return (
       <Column>
         <MediaView mediaName={draft.mediaName} durationMs={draft.durationMs} />
-        <Button icon={X} label={`Remove ${getMediaType(draft.mediaName)}`} onPress={() => action.runAction(entryEditor.detachMedia)} />
+        <Button
+          icon={X}
+          label={`Remove ${getMediaType(draft.mediaName)}`}
+          onPress={() => action.runAction(entryEditor.detachMedia)}
+        />
       </Column>
     );
   }
@@ -26,7 +58,11 @@ export function AttachmentPanel({ draft, action }: { draft?: LogDraft; action: R
       <Row canWrap>
         {ATTACHMENT_OPTIONS.map(({ label, icon, ...request }) => (
           <View key={label} style={cellStyle}>
-            <Button icon={icon} label={label} onPress={() => requirePremium(() => action.runAction(() => entryEditor.attachMedia(request)))} />
+            <Button
+              icon={icon}
+              label={label}
+              onPress={() => requirePremium(() => action.runAction(() => entryEditor.attachMedia(request)))}
+            />
           </View>
         ))}
         <View style={cellStyle}>

@@ -1,3 +1,24 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { LoadFailureBanner } from '../../components/LoadFailureBanner';
+import { EntryReadings, SharePositionButton } from '../../components/logbook/EntryReadings';
+import { useEntry } from '../../components/logbook/use-entry';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenBody } from '../../components/screen/ScreenBody';
+import { formatDateTime } from '../../format/date-time';
+import { useAction } from '../../hooks/use-action';
+import { useAppNavigation, useRouteParams } from '../../hooks/use-navigation';
+import { useServices } from '../../hooks/use-services';
+import { describeEntryHistory, ENTRY_TYPE_NAMES } from '../../services/logbook/entry-description';
+import { getMediaType } from '../../services/media/media-paths';
+import { Button } from '../../ui/controls/Button';
+import { useConfirmation } from '../../ui/feedback/confirmation';
+import { Column } from '../../ui/layout/Stack';
+import { Caption, Text } from '../../ui/text/Text';
+import { MediaView } from './MediaView';
+
 export function EntryDetail({ entryId, onDelete }: { entryId: string; onDelete?: () => void }): ReactNode {
   const { logbook } = useServices();
   const navigation = useAppNavigation();
@@ -18,7 +39,9 @@ export function EntryDetail({ entryId, onDelete }: { entryId: string; onDelete?:
   return (
     <ScreenBody errorMessage={errorMessage}>
       <Column gap="none">
-        <Text size="title" weight="bold">{title || ENTRY_TYPE_NAMES[type]}</Text>
+        <Text size="title" weight="bold">
+          {title || ENTRY_TYPE_NAMES[type]}
+        </Text>
         <Caption>{formatDateTime(occurredAtMs, timeZone)}</Caption>
       </Column>
       {mediaName ? <MediaView mediaName={mediaName} durationMs={durationMs} waveform={waveform} /> : null}
@@ -29,7 +52,13 @@ export function EntryDetail({ entryId, onDelete }: { entryId: string; onDelete?:
       <Column>
         <Button icon={Pencil} label="Edit entry" onPress={() => navigation.navigate('LogEntryForm', { entryId })} />
         <SharePositionButton entry={entry} />
-        {mediaName ? <Button icon={Share2} label={`Share ${getMediaType(mediaName)}`} onPress={() => runAction(() => logbook.shareMedia(entry))} /> : null}
+        {mediaName ? (
+          <Button
+            icon={Share2}
+            label={`Share ${getMediaType(mediaName)}`}
+            onPress={() => runAction(() => logbook.shareMedia(entry))}
+          />
+        ) : null}
         <Button variant="destructive" icon={Trash} label="Delete entry" onPress={confirmDeletion} />
       </Column>
     </ScreenBody>

@@ -1,3 +1,20 @@
+import { groups } from 'd3-array';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { LoadFailureBanner } from '../../components/LoadFailureBanner';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { SidePanelLayout } from '../../components/screen/SidePanelLayout';
+import { useLiveQuery } from '../../hooks/use-async-value';
+import { useAppNavigation } from '../../hooks/use-navigation';
+import { useServices } from '../../hooks/use-services';
+import { describeEntryDay } from '../../services/logbook/entry-description';
+import type { LogEntry } from '../../services/logbook/entry-repository';
+import { Banner } from '../../ui/feedback/Banner';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
+import { Caption } from '../../ui/text/Text';
+import { SPACING_DP } from '../../ui/theme/tokens';
+import { EntryDetail } from './EntryDetail';
+import { EntryRow } from './EntryRow';
+
 const INITIAL_ENTRY_LIMIT = 40;
 
 /** A string is the heading of a day. */
@@ -30,13 +47,25 @@ export function EntryList({ voyageId, searchText, header }: EntryListProps): Rea
 
   function renderItem({ item, index }: { item: ListItem; index: number }): ReactElement {
     return typeof item === 'string' ? (
-      <Caption role="heading" aria-level={2} weight="bold" style={{ paddingBottom: SPACING_DP.sm }}>{item}</Caption>
+      <Caption role="heading" aria-level={2} weight="bold" style={{ paddingBottom: SPACING_DP.sm }}>
+        {item}
+      </Caption>
     ) : (
-      <EntryRow entry={item} isLastOfDay={typeof items[index + 1] !== 'object'} isSelected={item.id === selectedId} onOpen={openEntry} />
+      <EntryRow
+        entry={item}
+        isLastOfDay={typeof items[index + 1] !== 'object'}
+        isSelected={item.id === selectedId}
+        onOpen={openEntry}
+      />
     );
   }
 
-  const emptyBanner = entries && <Banner title="No entries found" message={voyageId ? 'Try other words, or show all entries.' : 'Try other words.'} />;
+  const emptyBanner = entries && (
+    <Banner
+      title="No entries found"
+      message={voyageId ? 'Try other words, or show all entries.' : 'Try other words.'}
+    />
+  );
   const list = (
     <ScreenList
       data={items}
@@ -50,5 +79,11 @@ export function EntryList({ voyageId, searchText, header }: EntryListProps): Rea
       onEndReached={() => entries?.length === limit && setExtension({ filterKey, limit: 2 * limit })}
     />
   );
-  return isWide ? <SidePanelLayout panel={list}>{selectedId ? <EntryDetail key={selectedId} entryId={selectedId} /> : null}</SidePanelLayout> : list;
+  return isWide ? (
+    <SidePanelLayout panel={list}>
+      {selectedId ? <EntryDetail key={selectedId} entryId={selectedId} /> : null}
+    </SidePanelLayout>
+  ) : (
+    list
+  );
 }

@@ -1,3 +1,16 @@
+import Play from 'lucide-react-native/icons/play';
+import { useContext, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AudioPlayer } from '../../components/logbook/AudioPlayer';
+import { PictureFrame, StoredImage } from '../../components/logbook/Picture';
+import { useMediaUri } from '../../components/logbook/use-media-uri';
+import { useServices } from '../../hooks/use-services';
+import { VisibilityContext } from '../../hooks/use-store';
+import { getMediaType, getThumbnailName } from '../../services/media/media-paths';
+import { IconButton } from '../../ui/controls/Button';
+import { Column } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
+
 const PICTURE_ASPECT_RATIO = 4 / 3;
 
 function StoredVideo({ mediaName }: { mediaName: string }): ReactNode {
@@ -18,13 +31,25 @@ function StoredVideo({ mediaName }: { mediaName: string }): ReactNode {
 }
 
 /** A photo, a video or a recording at full size. */
-export function MediaView({ mediaName, durationMs, waveform = null }: { mediaName: string; durationMs: number | null; waveform?: string | null }): ReactNode {
+export function MediaView({
+  mediaName,
+  durationMs,
+  waveform = null,
+}: {
+  mediaName: string;
+  durationMs: number | null;
+  waveform?: string | null;
+}): ReactNode {
   const { contentWidthDp } = useWindowLayout();
   const mediaType = getMediaType(mediaName);
   if (mediaType === 'audio') return <AudioPlayer mediaName={mediaName} durationMs={durationMs} waveform={waveform} />;
   return (
     <PictureFrame key={mediaName} label={mediaType} heightDp={contentWidthDp / PICTURE_ASPECT_RATIO}>
-      {mediaType === 'video' ? <StoredVideo mediaName={mediaName} /> : <StoredImage fileName={mediaName} label="Photo" resizeMode="contain" />}
+      {mediaType === 'video' ? (
+        <StoredVideo mediaName={mediaName} />
+      ) : (
+        <StoredImage fileName={mediaName} label="Photo" resizeMode="contain" />
+      )}
     </PictureFrame>
   );
 }

@@ -1,3 +1,24 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useMemo, type ReactNode } from 'react';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useAppNavigation } from '../../hooks/use-navigation';
+import type { Run } from '../../services/voyages/odometer';
+import { computeTrackPlot } from '../../services/voyages/track-plot';
+import { listRunReadings, type Season } from '../../services/voyages/voyage-description';
+import type { Voyage } from '../../services/voyages/voyage-service';
+import { Touchable } from '../../ui/controls/Touchable';
+import { SvgDot } from '../../ui/drawing/SvgDot';
+import { Card } from '../../ui/layout/Card';
+import { Row } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
+import { Icon } from '../../ui/text/Icon';
+import { Readout } from '../../ui/text/Readout';
+import { Caption, Text } from '../../ui/text/Text';
+import { useTheme } from '../../ui/theme/theme';
+import { SPACING_DP } from '../../ui/theme/tokens';
+import { useUnits } from '../../ui/units';
+import { useTrackOutline } from './use-voyage';
+
 const SKETCH_SIZE_DP = 68;
 const SKETCH_PADDING_DP = 7;
 /** The card's content width from which the sketch fits beside the three readouts. */
@@ -12,8 +33,20 @@ function TrackSketch({ voyageId }: { voyageId: string }): ReactNode {
   if (!plot || contentWidthDp < MINIMUM_SKETCH_LAYOUT_WIDTH_DP * fontScale) return null;
   const originDp = -SKETCH_SIZE_DP / 2;
   return (
-    <Svg width={SKETCH_SIZE_DP} height={SKETCH_SIZE_DP} viewBox={`${originDp} ${originDp} ${SKETCH_SIZE_DP} ${SKETCH_SIZE_DP}`} style={{ marginTop: -SPACING_DP.xl }}>
-      <Path d={plot.path} fill="none" stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
+    <Svg
+      width={SKETCH_SIZE_DP}
+      height={SKETCH_SIZE_DP}
+      viewBox={`${originDp} ${originDp} ${SKETCH_SIZE_DP} ${SKETCH_SIZE_DP}`}
+      style={{ marginTop: -SPACING_DP.xl }}
+    >
+      <Path
+        d={plot.path}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
       <Circle cx={plot.start.x} cy={plot.start.y} r={3.5} fill={colors.text} />
       <SvgDot {...plot.end} color="ok" />
     </Svg>
@@ -46,9 +79,15 @@ export function VoyageCard({ title, caption, voyage, season }: VoyageCardProps):
   const openVoyages = (): void => navigation.navigate('Voyages');
   return (
     <Card isInstrument style={{ gap: 0, paddingTop: 0, paddingBottom: SPACING_DP.sm }}>
-      <Touchable label={`Voyages, showing ${title}`} style={{ justifyContent: 'center', paddingTop: SPACING_DP.sm }} onPress={openVoyages}>
+      <Touchable
+        label={`Voyages, showing ${title}`}
+        style={{ justifyContent: 'center', paddingTop: SPACING_DP.sm }}
+        onPress={openVoyages}
+      >
         <Row>
-          <Text size="heading" weight="bold">{title}</Text>
+          <Text size="heading" weight="bold">
+            {title}
+          </Text>
           <Icon icon={ChevronDown} />
         </Row>
         {caption ? <Caption color="accent">{caption}</Caption> : null}

@@ -1,3 +1,9 @@
+import { useMemo } from 'react';
+import { useLiveQuery, type AsyncValue } from '../../hooks/use-async-value';
+import { useServices } from '../../hooks/use-services';
+import type { TrackSegments } from '../../services/voyages/track-repository';
+import type { Voyage } from '../../services/voyages/voyage-service';
+
 export function useVoyage(voyageId: string): AsyncValue<Voyage | null> {
   const { voyages } = useServices();
   return useLiveQuery(useMemo(() => voyages.queryVoyage(voyageId), [voyages, voyageId]));

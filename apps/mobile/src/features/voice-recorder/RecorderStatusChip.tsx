@@ -1,3 +1,10 @@
+import { formatStopwatch } from '@skipper/geo';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactNode } from 'react';
+import { useServices } from '../../hooks/use-services';
+import { useStore } from '../../hooks/use-store';
+import { ChipButton } from '../../ui/controls/Chip';
+
 export function RecorderStatusChip({ onPress }: { onPress: () => void }): ReactNode {
   const { store } = useServices().voiceRecorder;
   const phase = useStore(store, (state) => state.phase);

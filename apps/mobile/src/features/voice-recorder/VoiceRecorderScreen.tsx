@@ -1,3 +1,31 @@
+import { formatDuration, formatStopwatch } from '@skipper/geo';
+import Check from 'lucide-react-native/icons/check';
+import Mic from 'lucide-react-native/icons/mic';
+import Square from 'lucide-react-native/icons/square';
+import { useMemo, useState, type ReactNode } from 'react';
+import { LoadFailureBanner } from '../../components/LoadFailureBanner';
+import { LowStorageBanner } from '../../components/logbook/LowStorageBanner';
+import { Waveform } from '../../components/logbook/Waveform';
+import { Screen } from '../../components/screen/Screen';
+import { formatDateTime } from '../../format/date-time';
+import { createQuantity } from '../../format/unit-formatter';
+import { useAction } from '../../hooks/use-action';
+import { useLiveQuery } from '../../hooks/use-async-value';
+import { useAppNavigation } from '../../hooks/use-navigation';
+import { useScreenAwake } from '../../hooks/use-screen-awake';
+import { useServices } from '../../hooks/use-services';
+import { useStore } from '../../hooks/use-store';
+import { useTimeZone } from '../../hooks/use-time';
+import { MAXIMUM_RECORDING_DURATION_MS, type StopCause } from '../../services/media/voice-recorder';
+import { Button } from '../../ui/controls/Button';
+import { ListRow } from '../../ui/controls/ListRow';
+import { Banner } from '../../ui/feedback/Banner';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { Card } from '../../ui/layout/Card';
+import { Readout } from '../../ui/text/Readout';
+import { Caption } from '../../ui/text/Text';
+import { RecordingPanel } from './RecordingPanel';
+
 const INTERRUPTION_TITLES: Readonly<Record<Exclude<StopCause, 'user'>, string>> = {
   alarm: 'An alarm stopped the recording',
   background: 'Leaving the app stopped the recording',
@@ -33,8 +61,20 @@ function StoredRecordings(): ReactNode {
 
   return (
     <>
-      {isSaved && <Banner tone="ok" icon={Check} title="Saved to the logbook" action={{ label: 'Open logbook', onPress: () => navigation.popTo('Logbook') }} />}
-      {rows.length === 0 && <EmptyState title="Speak your log" message="Record a note and turn it into text. The sound never leaves this phone." />}
+      {isSaved && (
+        <Banner
+          tone="ok"
+          icon={Check}
+          title="Saved to the logbook"
+          action={{ label: 'Open logbook', onPress: () => navigation.popTo('Logbook') }}
+        />
+      )}
+      {rows.length === 0 && (
+        <EmptyState
+          title="Speak your log"
+          message="Record a note and turn it into text. The sound never leaves this phone."
+        />
+      )}
       {rows.map((row) =>
         row !== selected ? (
           <ListRow
@@ -54,7 +94,9 @@ function StoredRecordings(): ReactNode {
 
 export function VoiceRecorderScreen(): ReactNode {
   const { store, startRecording, stopRecording } = useServices().voiceRecorder;
-  const { runAction, errorMessage } = useAction('That didn’t work. Another app may be using the microphone, or the storage may be full.');
+  const { runAction, errorMessage } = useAction(
+    'That didn’t work. Another app may be using the microphone, or the storage may be full.',
+  );
   const phase = useStore(store, (state) => state.phase);
   const stopCause = useStore(store, (state) => state.stopCause);
   const { action, ...buttonProps } = {
@@ -63,10 +105,18 @@ export function VoiceRecorderScreen(): ReactNode {
     unsaved: { label: 'Retry', action: stopRecording },
   }[phase];
   return (
-    <Screen title="Voice Recorder" errorMessage={errorMessage} footer={<Button variant="primary" {...buttonProps} isFlexible onPress={() => runAction(action)} />}>
+    <Screen
+      title="Voice Recorder"
+      errorMessage={errorMessage}
+      footer={<Button variant="primary" {...buttonProps} isFlexible onPress={() => runAction(action)} />}
+    >
       <LowStorageBanner />
-      {phase === 'unsaved' && <Banner tone="warning" title="Recording not saved yet" message="Free some storage, then tap Retry." />}
-      {phase === 'idle' && stopCause && stopCause !== 'user' && <Banner title={INTERRUPTION_TITLES[stopCause]} message="What you said is kept." />}
+      {phase === 'unsaved' && (
+        <Banner tone="warning" title="Recording not saved yet" message="Free some storage, then tap Retry." />
+      )}
+      {phase === 'idle' && stopCause && stopCause !== 'user' && (
+        <Banner title={INTERRUPTION_TITLES[stopCause]} message="What you said is kept." />
+      )}
       {phase === 'recording' ? <LevelMeter /> : <StoredRecordings />}
     </Screen>
   );

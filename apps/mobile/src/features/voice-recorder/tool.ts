@@ -1,3 +1,8 @@
+import Mic from 'lucide-react-native/icons/mic';
+import type { ToolDescriptor } from '../../components/tools/tool-descriptor';
+import { RecorderStatusChip } from './RecorderStatusChip';
+import { VoiceRecorderScreen } from './VoiceRecorderScreen';
+
 export const voiceRecorderTool: ToolDescriptor = {
   id: 'voice-recorder',
   title: 'Voice Recorder',

@@ -1,3 +1,26 @@
+import { sum } from 'd3-array';
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { strFromU8 } from 'fflate';
+import * as v from 'valibot';
+import type { FileReader } from '../../platform/file-store';
+import { MEDIA_NAME_PATTERN } from '../media/media-paths';
+import {
+  createRefusal,
+  FORMAT_VERSION,
+  MANIFEST_HEADER_SCHEMA,
+  MANIFEST_PATH,
+  MANIFEST_SCHEMA,
+  MEDIA_PREFIX,
+  PAGE_PATH_PATTERN,
+  PAGE_SCHEMA,
+  parseUntrusted,
+  type JobProgress,
+} from './backup-format';
+import { BACKUP_TABLES, type TableRow } from './backup-tables';
+import { createColumnSchemas } from './table-metadata';
+import { listZipEntries, readZipEntry, type ZipEntry } from './zip-reader';
+
 const MAXIMUM_JSON_BYTES = 32e6;
 
 /** A backup whose manifest and paths have been checked. */
@@ -18,7 +41,9 @@ function parsePage(content: unknown, table: SQLiteTable): TableRow[] {
     if (!schema) throw createRefusal('newer');
     return { key, schema };
   });
-  const requiredKeys = Object.entries(getTableColumns(table)).filter(([, column]) => column.notNull && !column.hasDefault);
+  const requiredKeys = Object.entries(getTableColumns(table)).filter(
+    ([, column]) => column.notNull && !column.hasDefault,
+  );
   if (requiredKeys.some(([key]) => !columns.includes(key))) throw createRefusal('damaged');
   return rows.map((values) => {
     const row: TableRow = {};
@@ -55,10 +80,12 @@ export async function openBackupArchive(reader: FileReader, progress: JobProgres
     const pages = pagesByTableName.get(tableName ?? '');
     const fileName = entry.path.slice(MEDIA_PREFIX.length);
     if (pages) pages.push(entry);
-    else if (entry.path.startsWith(MEDIA_PREFIX) && MEDIA_NAME_PATTERN.test(fileName)) mediaEntries.set(fileName, entry);
+    else if (entry.path.startsWith(MEDIA_PREFIX) && MEDIA_NAME_PATTERN.test(fileName))
+      mediaEntries.set(fileName, entry);
     else throw createRefusal(tableName ? 'newer' : 'unsafe');
   }
-  if (entries.length !== fileCount + 1 || new Set(entries.map(({ path }) => path)).size !== entries.length) throw createRefusal('damaged');
+  if (entries.length !== fileCount + 1 || new Set(entries.map(({ path }) => path)).size !== entries.length)
+    throw createRefusal('damaged');
 
   return {
     createdAtMs,

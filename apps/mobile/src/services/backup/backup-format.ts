@@ -1,3 +1,6 @@
+import { InputError } from '@skipper/geo';
+import * as v from 'valibot';
+
 /** Increase it when a table or column is renamed, removed or changes its meaning. Additions keep it. */
 export const FORMAT_VERSION = 1;
 export const FORMAT_NAME = 'boat-skipper-toolbox-backup';
@@ -7,8 +10,15 @@ export const PAGE_PATH_PATTERN = /^tables\/(\w+)\/\d+\.json$/;
 
 /** Epoch milliseconds or a duration, within the years that have four digits. */
 export const TIME_SCHEMA = v.pipe(v.number(), v.minValue(-3e13), v.maxValue(2.5e14));
-export const MANIFEST_HEADER_SCHEMA = v.object({ format: v.literal(FORMAT_NAME), formatVersion: v.pipe(v.number(), v.minValue(1)) });
-export const MANIFEST_SCHEMA = v.object({ ...MANIFEST_HEADER_SCHEMA.entries, createdAtMs: TIME_SCHEMA, fileCount: v.number() });
+export const MANIFEST_HEADER_SCHEMA = v.object({
+  format: v.literal(FORMAT_NAME),
+  formatVersion: v.pipe(v.number(), v.minValue(1)),
+});
+export const MANIFEST_SCHEMA = v.object({
+  ...MANIFEST_HEADER_SCHEMA.entries,
+  createdAtMs: TIME_SCHEMA,
+  fileCount: v.number(),
+});
 export const PAGE_SCHEMA = v.object({ columns: v.array(v.string()), rows: v.array(v.array(v.unknown())) });
 
 const REFUSAL_MESSAGES = {

@@ -1,3 +1,15 @@
+import { getIsoDate, InputError } from '@skipper/geo';
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+import type { BaseServices } from '../create-base-services';
+import type { MediaStore } from '../media/media-store';
+import type { ReadonlyStore } from '../runtime/store';
+import { exportFile } from '../storage/export-file';
+import type { VoyageService } from '../voyages/voyage-service';
+import type { JobProgress } from './backup-format';
+import { restoreBackup, type RestoreSummary } from './restore-backup';
+import { writeBackup } from './write-backup';
+
 const RESTORE_DIRECTORY = 'cache/restore';
 const PROGRESS_STEP = 0.01;
 const YIELD_INTERVAL_MS = 16;
@@ -29,13 +41,22 @@ export interface BackupService {
   cancelJob(): void;
 }
 
-export function createBackupService(dependencies: BaseServices & { media: MediaStore; voyages: VoyageService }): BackupService {
+export function createBackupService(
+  dependencies: BaseServices & { media: MediaStore; voyages: VoyageService },
+): BackupService {
   const { anchor, lifecycle, media, mob, persistence, platform, settings, voyages } = dependencies;
   const { clock, fileStore, logger } = platform;
   const store = createStore<BackupState>(() => ({ job: null, result: null }));
-  const lastBackupAtMs = settings.defineSetting({ key: 'lastBackupAtMs', scope: 'device', schema: v.nullable(v.number()), defaultValue: null });
+  const lastBackupAtMs = settings.defineSetting({
+    key: 'lastBackupAtMs',
+    scope: 'device',
+    schema: v.nullable(v.number()),
+    defaultValue: null,
+  });
   const deleteTemporaryFiles = (): Promise<void> =>
-    fileStore.deletePath(RESTORE_DIRECTORY).catch((error: unknown) => logger.logError('deleteTemporaryFiles failed', error));
+    fileStore
+      .deletePath(RESTORE_DIRECTORY)
+      .catch((error: unknown) => logger.logError('deleteTemporaryFiles failed', error));
   let isCancelled = false;
 
   function getRestoreBlocker(): string | null {
@@ -104,7 +125,11 @@ export function createBackupService(dependencies: BaseServices & { media: MediaS
     const copyPath = `${RESTORE_DIRECTORY}/backup.zip`;
     await fileStore.importFile(file.uri, copyPath);
     const reader = await fileStore.openReader(copyPath);
-    const summary = await restoreBackup(dependencies, { reader, temporaryPath: `${RESTORE_DIRECTORY}/file` }, progress).finally(reader.closeFile);
+    const summary = await restoreBackup(
+      dependencies,
+      { reader, temporaryPath: `${RESTORE_DIRECTORY}/file` },
+      progress,
+    ).finally(reader.closeFile);
     settings.reloadSettings();
     await persistence.flushOperations();
     return { type: 'restored', ...summary };

@@ -1,3 +1,21 @@
+import { isValidPosition } from '@skipper/geo';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import * as v from 'valibot';
+import { anchorAlarms, anchorTrackChunks, anchorWatches } from '../../db/schema/anchor';
+import {
+  logDrafts,
+  logEntries,
+  pendingMedia,
+  voiceRecordings,
+  voyages,
+  voyageTrackChunks,
+} from '../../db/schema/logbook';
+import { mobEvents, mobMarks } from '../../db/schema/mob';
+import { deviceSettings, userSettings } from '../../db/schema/settings';
+import { vessels } from '../../db/schema/vessels';
+import { decodeTrack } from '../location/track-codec';
+import { TIME_SCHEMA } from './backup-format';
+
 export type TableRow = Record<string, unknown>;
 
 export interface RestoreContext {
@@ -21,7 +39,10 @@ export interface BackupTable extends MergeRules<TableRow> {
   readonly table: SQLiteTable;
 }
 
-function includeTable<Table extends SQLiteTable>(table: Table, rules: MergeRules<Table['$inferSelect']> = {}): BackupTable {
+function includeTable<Table extends SQLiteTable>(
+  table: Table,
+  rules: MergeRules<Table['$inferSelect']> = {},
+): BackupTable {
   return { table, ...rules };
 }
 
@@ -45,14 +66,21 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
     },
   }),
   includeTable(anchorWatches, {
-    prepareRow: (row, { createdAtMs }) => (row.armedAtMs === null && row.endedAtMs === null ? null : { ...row, endedAtMs: row.endedAtMs ?? createdAtMs }),
+    prepareRow: (row, { createdAtMs }) =>
+      row.armedAtMs === null && row.endedAtMs === null ? null : { ...row, endedAtMs: row.endedAtMs ?? createdAtMs },
   }),
   includeTable(anchorTrackChunks, { prepareRow: (row) => ({ ...row, points: validateTrack(row.points) }) }),
   includeTable(anchorAlarms),
-  includeTable(mobEvents, { prepareRow: (row, { createdAtMs }) => ({ ...row, recoveredAtMs: row.recoveredAtMs ?? createdAtMs }) }),
+  includeTable(mobEvents, {
+    prepareRow: (row, { createdAtMs }) => ({ ...row, recoveredAtMs: row.recoveredAtMs ?? createdAtMs }),
+  }),
   includeTable(mobMarks, { replacesWithParent: mobEvents }),
-  includeTable(voyages, { prepareRow: (row, { createdAtMs }) => ({ ...row, endedAtMs: row.endedAtMs ?? createdAtMs }) }),
-  includeTable(voyageTrackChunks, { prepareRow: (row) => ({ ...row, outline: validateTrack(row.outline), points: validateTrack(row.points) }) }),
+  includeTable(voyages, {
+    prepareRow: (row, { createdAtMs }) => ({ ...row, endedAtMs: row.endedAtMs ?? createdAtMs }),
+  }),
+  includeTable(voyageTrackChunks, {
+    prepareRow: (row) => ({ ...row, outline: validateTrack(row.outline), points: validateTrack(row.points) }),
+  }),
   includeTable(logEntries),
   includeTable(voiceRecordings),
 ];

@@ -1,10 +1,23 @@
+import { eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Orm } from '../../db/database';
+import { voyages } from '../../db/schema/logbook';
+import { vessels } from '../../db/schema/vessels';
+import { VOYAGE_TOTALS } from '../voyages/track-repository';
+import type { BackupArchive } from './backup-archive';
+import { parseUntrusted } from './backup-format';
+import { BACKUP_TABLES, type RestoreContext, type TableRow } from './backup-tables';
+import { getParentColumn, getPrimaryKeyColumns, sortParentsFirst } from './table-metadata';
+
 const ROWS_PER_STATEMENT = 50;
 
 /** Inserts or updates rows, which all have the same keys. Returns the first key column of the rows that were written. */
 async function upsertRows(orm: Orm, table: SQLiteTable, rows: TableRow[]): Promise<unknown[]> {
   const columns = getTableColumns(table);
   const target = getPrimaryKeyColumns(table);
-  const getIncomingValue = (column: SQLiteColumn): SQL => sql`excluded.${sql.identifier(column.keyAsName ? toSnakeCase(column.name) : column.name)}`;
+  const getIncomingValue = (column: SQLiteColumn): SQL =>
+    sql`excluded.${sql.identifier(column.keyAsName ? toSnakeCase(column.name) : column.name)}`;
   // A column that was added after the backup was made keeps the phone's value, or takes its default.
   const presentColumns = Object.entries(columns).filter(([key]) => rows[0]?.[key] !== undefined);
   const set = Object.fromEntries(presentColumns.map(([key, column]) => [key, getIncomingValue(column)]));
@@ -12,7 +25,9 @@ async function upsertRows(orm: Orm, table: SQLiteTable, rows: TableRow[]): Promi
   const writtenKeys: unknown[] = [];
   for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
     const insert = orm.insert(table).values(rows.slice(index, index + ROWS_PER_STATEMENT));
-    const upsert = updatedAtMs ? insert.onConflictDoUpdate({ target, set, setWhere: lt(updatedAtMs, getIncomingValue(updatedAtMs)) }) : insert.onConflictDoNothing();
+    const upsert = updatedAtMs
+      ? insert.onConflictDoUpdate({ target, set, setWhere: lt(updatedAtMs, getIncomingValue(updatedAtMs)) })
+      : insert.onConflictDoNothing();
     for (const { key } of await upsert.returning({ key: target[0]! })) writtenKeys.push(key);
   }
   return writtenKeys;
@@ -37,7 +52,9 @@ export async function mergeTables(orm: Orm, archive: BackupArchive): Promise<Map
     const writtenKeys = new Set<unknown>();
     writtenKeysByTable.set(table, writtenKeys);
     await archive.readTable(table, async (rows) => {
-      const preparedRows = prepareRow ? parseUntrusted(() => rows.flatMap((row) => prepareRow(row, context) ?? [])) : rows;
+      const preparedRows = prepareRow
+        ? parseUntrusted(() => rows.flatMap<TableRow>((row) => prepareRow(row, context) ?? []))
+        : rows;
       for (const key of await upsertRows(orm, table, preparedRows.filter(isMerged))) writtenKeys.add(key);
     });
   }

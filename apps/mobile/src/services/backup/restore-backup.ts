@@ -1,3 +1,15 @@
+import { sum } from 'd3-array';
+import { logEntries, voyages } from '../../db/schema/logbook';
+import type { FileReader, StoragePath } from '../../platform/file-store';
+import type { CoreServices } from '../create-core-services';
+import { getMediaPath, listMediaFileNames, MEDIA_DIRECTORY } from '../media/media-paths';
+import type { MediaStore } from '../media/media-store';
+import { openBackupArchive, type BackupArchive } from './backup-archive';
+import { createRefusal, type JobProgress } from './backup-format';
+import { BACKUP_TABLES } from './backup-tables';
+import { mergeTables } from './merge-tables';
+import { readZipEntry, type ZipEntry } from './zip-reader';
+
 /** Rows need space in the tables, in their indexes and in the transaction's journal. */
 const DATABASE_BYTES_PER_TABLE_BYTE = 3;
 

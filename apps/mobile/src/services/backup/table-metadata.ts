@@ -1,3 +1,9 @@
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import { getTableConfig, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import * as v from 'valibot';
+import { MEDIA_NAME_PATTERN } from '../media/media-paths';
+import { TIME_SCHEMA } from './backup-format';
+
 const SCHEMAS_BY_DATA_TYPE: Readonly<Record<string, v.GenericSchema>> = {
   boolean: v.boolean(),
   json: v.unknown(),
@@ -15,7 +21,8 @@ const SCHEMAS_BY_COLUMN_KEY: Readonly<Record<string, v.GenericSchema>> = {
 export function createColumnSchemas(table: SQLiteTable): Map<string, v.GenericSchema> {
   const entries = Object.entries(getTableColumns(table)).map(([key, { dataType, enumValues, notNull }]) => {
     const typeSchema = dataType === 'number' && key.endsWith('Ms') ? TIME_SCHEMA : SCHEMAS_BY_DATA_TYPE[dataType];
-    if (!typeSchema) throw new TypeError(`column ${key} must have a JSON representation, received dataType=${dataType}`);
+    if (!typeSchema)
+      throw new TypeError(`column ${key} must have a JSON representation, received dataType=${dataType}`);
     const schema = enumValues?.length ? v.picklist(enumValues) : (SCHEMAS_BY_COLUMN_KEY[key] ?? typeSchema);
     return [key, notNull ? schema : v.nullable(schema)] as const;
   });
@@ -29,9 +36,14 @@ export function getPrimaryKeyColumns(table: SQLiteTable): SQLiteColumn[] {
 
 /** The column of table that refers to parentTable, with its key. */
 export function getParentColumn(table: SQLiteTable, parentTable: SQLiteTable): [key: string, column: SQLiteColumn] {
-  const reference = getTableConfig(table).foreignKeys.map((foreignKey) => foreignKey.reference()).find(({ foreignTable }) => foreignTable === parentTable);
-  const entry = Object.entries(getTableColumns(table)).find(([, column]) => column.name === reference?.columns[0]?.name);
-  if (!entry) throw new TypeError(`table ${getTableName(table)} must have a foreign key to ${getTableName(parentTable)}`);
+  const reference = getTableConfig(table)
+    .foreignKeys.map((foreignKey) => foreignKey.reference())
+    .find(({ foreignTable }) => foreignTable === parentTable);
+  const entry = Object.entries(getTableColumns(table)).find(
+    ([, column]) => column.name === reference?.columns[0]?.name,
+  );
+  if (!entry)
+    throw new TypeError(`table ${getTableName(table)} must have a foreign key to ${getTableName(parentTable)}`);
   return entry;
 }
 

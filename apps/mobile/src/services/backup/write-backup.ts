@@ -1,3 +1,22 @@
+import { getTableColumns, getTableName, gt, isNotNull, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import * as v from 'valibot';
+import type { Orm } from '../../db/database';
+import type { StoragePath } from '../../platform/file-store';
+import type { CoreServices } from '../create-core-services';
+import { getMediaPath, listMediaFileNames, MEDIA_DIRECTORY } from '../media/media-paths';
+import type { MediaStore } from '../media/media-store';
+import {
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  MANIFEST_PATH,
+  MANIFEST_SCHEMA,
+  MEDIA_PREFIX,
+  type JobProgress,
+} from './backup-format';
+import { BACKUP_TABLES, type TableRow } from './backup-tables';
+import { createZipWriter, type ZipWriter } from './zip-writer';
+
 const ROWS_PER_PAGE = 100;
 /** The weight of one row in the progress, relative to one byte of media. */
 const PROGRESS_UNITS_PER_ROW = 1000;
@@ -20,10 +39,18 @@ async function writeTable(orm: Orm, table: SQLiteTable, zip: ZipWriter, progress
   const rowId = sql<number>`rowid`;
   let lastRowId = Number.MIN_SAFE_INTEGER;
   for (let pageIndex = 0; ; pageIndex++) {
-    const rows: TableRow[] = await orm.select({ ...tableColumns, rowId }).from(table).where(gt(rowId, lastRowId)).orderBy(rowId).limit(ROWS_PER_PAGE);
+    const rows: TableRow[] = await orm
+      .select({ ...tableColumns, rowId })
+      .from(table)
+      .where(gt(rowId, lastRowId))
+      .orderBy(rowId)
+      .limit(ROWS_PER_PAGE);
     if (rows.length === 0) return;
     lastRowId = Number(rows.at(-1)?.rowId);
-    await zip.addJson(`tables/${getTableName(table)}/${pageIndex}.json`, { columns, rows: rows.map((row) => columns.map((key) => row[key])) });
+    await zip.addJson(`tables/${getTableName(table)}/${pageIndex}.json`, {
+      columns,
+      rows: rows.map((row) => columns.map((key) => row[key])),
+    });
     await progress.addProgress(rows.length * PROGRESS_UNITS_PER_ROW);
   }
 }
@@ -36,13 +63,19 @@ async function measureBackup({ database, media, platform }: BackupDependencies, 
     await progress.addProgress(0);
   }
   for (const { table } of BACKUP_TABLES) rowCount += await database.runQuery((orm) => orm.$count(table));
-  const [sizeRow] = await database.runQuery((orm) => orm.values<[number]>(sql`select page_count * page_size from pragma_page_count, pragma_page_size`));
+  const [sizeRow] = await database.runQuery((orm) =>
+    orm.values<[number]>(sql`select page_count * page_size from pragma_page_count, pragma_page_size`),
+  );
   await media.requireFreeSpace(mediaBytes + (sizeRow?.[0] ?? 0));
   progress.setTotal(mediaBytes + rowCount * PROGRESS_UNITS_PER_ROW);
 }
 
 /** Streams every table of BACKUP_TABLES and its media to a zip file at path. */
-export async function writeBackup(dependencies: BackupDependencies, path: StoragePath, progress: JobProgress): Promise<void> {
+export async function writeBackup(
+  dependencies: BackupDependencies,
+  path: StoragePath,
+  progress: JobProgress,
+): Promise<void> {
   const { database, media } = dependencies;
   const { clock, fileStore, logger } = dependencies.platform;
   await measureBackup(dependencies, progress);
@@ -58,10 +91,16 @@ export async function writeBackup(dependencies: BackupDependencies, path: Storag
     });
     for (const fileName of fileNames) {
       const mediaPath = getMediaPath(fileName);
-      if ((await fileStore.getSizeBytes(mediaPath)) === null) logger.logError('writeBackup skipped a file', new Error(`no file at path=${mediaPath}`));
+      if ((await fileStore.getSizeBytes(mediaPath)) === null)
+        logger.logError('writeBackup skipped a file', new Error(`no file at path=${mediaPath}`));
       else await zip.addFile(MEDIA_PREFIX + fileName, await fileStore.openReader(mediaPath), progress.addProgress);
     }
-    const manifest: v.InferInput<typeof MANIFEST_SCHEMA> = { format: FORMAT_NAME, formatVersion: FORMAT_VERSION, createdAtMs, fileCount: zip.getFileCount() };
+    const manifest: v.InferInput<typeof MANIFEST_SCHEMA> = {
+      format: FORMAT_NAME,
+      formatVersion: FORMAT_VERSION,
+      createdAtMs,
+      fileCount: zip.getFileCount(),
+    };
     await zip.addJson(MANIFEST_PATH, manifest);
     await zip.finishArchive();
   }

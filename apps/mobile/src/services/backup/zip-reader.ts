@@ -1,3 +1,8 @@
+import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import type { FileReader } from '../../platform/file-store';
+import { createRefusal, parseUntrusted } from './backup-format';
+import { CHUNK_BYTES } from './zip-writer';
+
 // fflate's streaming Unzip finds the end of a streamed file by searching for a signature, which media can contain, and
 // verifies no checksum. This reader takes the offsets from the central directory (PKWARE APPNOTE, section 4.3).
 const SIGNATURES = { localHeader: 0x04034b50, centralHeader: 0x02014b50, end: 0x06054b50, zip64Locator: 0x07064b50 };
@@ -18,7 +23,8 @@ export interface ZipEntry {
 }
 
 const createView = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-const readUint64 = (view: DataView, offset: number): number => view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
+const readUint64 = (view: DataView, offset: number): number =>
+  view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 
 async function readRange(reader: FileReader, offset: number, byteCount: number): Promise<Uint8Array> {
   if (offset < 0 || offset + byteCount > reader.sizeBytes) throw createRefusal('damaged');
@@ -28,7 +34,7 @@ async function readRange(reader: FileReader, offset: number, byteCount: number):
 function parseDirectory(bytes: Uint8Array): ZipEntry[] {
   const view = createView(bytes);
   const entries: ZipEntry[] = [];
-  for (let offset = 0; offset < bytes.length; ) {
+  for (let offset = 0; offset < bytes.length;) {
     if (view.getUint32(offset, true) !== SIGNATURES.centralHeader) throw createRefusal('damaged');
     const pathOffset = offset + RECORD_BYTES.centralHeader;
     const extraOffset = pathOffset + view.getUint16(offset + 28, true);
@@ -74,7 +80,11 @@ export async function listZipEntries(reader: FileReader): Promise<ZipEntry[]> {
 }
 
 /** Passes the content of entry to onChunk, then verifies its size and its checksum. */
-export async function readZipEntry(reader: FileReader, entry: ZipEntry, onChunk: (chunk: Uint8Array) => Promise<void>): Promise<void> {
+export async function readZipEntry(
+  reader: FileReader,
+  entry: ZipEntry,
+  onChunk: (chunk: Uint8Array) => Promise<void>,
+): Promise<void> {
   const header = await readRange(reader, entry.headerOffset, RECORD_BYTES.localHeader + entry.path.length);
   const view = createView(header);
   const hasSamePath = strFromU8(header.subarray(RECORD_BYTES.localHeader), true) === entry.path;

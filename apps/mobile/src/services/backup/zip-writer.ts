@@ -1,3 +1,6 @@
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import type { FileReader, FileWriter } from '../../platform/file-store';
+
 /** Small enough that its checksum takes a few milliseconds on Hermes. */
 export const CHUNK_BYTES = 128 * 1024;
 

@@ -1,3 +1,19 @@
+import { formatDuration } from '@skipper/geo';
+import type { AlarmDefinition } from '../alarms/alarm-state';
+import { getToolId } from '../alarms/notification-service';
+import type { BaseServices } from '../create-base-services';
+import type { CoreServices } from '../create-core-services';
+import type { MobMark } from '../mob/mob-state';
+import { REMOTE_TOOL_ID } from '../remote/remote-alarms';
+import {
+  createEntry,
+  getFixPosition,
+  insertEntry,
+  updateEntry,
+  type EntryValues,
+  type NewLogEntry,
+} from './entry-repository';
+
 /** Saves in the background, and retries while the database fails. */
 export function queueEntry({ persistence }: Pick<CoreServices, 'persistence'>, entry: NewLogEntry): void {
   persistence.saveState(`entry:${entry.id}`, 'logbook entry', (orm) => insertEntry(orm, entry));
@@ -25,7 +41,14 @@ export function startAutomaticEntries(dependencies: BaseServices): void {
         rodeM !== null && `Rode ${formatRange(rodeM).text}`,
         `Alarm radius ${formatRange(radiusM).text}`,
       ];
-      writeEntry({ type: 'anchor', title: 'Anchored', text: details.filter(Boolean).join(' · '), lat, lon, occurredAtMs: droppedAtMs });
+      writeEntry({
+        type: 'anchor',
+        title: 'Anchored',
+        text: details.filter(Boolean).join(' · '),
+        lat,
+        lon,
+        occurredAtMs: droppedAtMs,
+      });
     } else if (endedAtMs !== null) {
       const text = `${formatDuration(Math.max(0, endedAtMs - droppedAtMs))} at anchor`;
       writeEntry({ type: 'anchor', title: 'Weighed anchor', text, ...getLatestPosition() });
@@ -40,7 +63,14 @@ export function startAutomaticEntries(dependencies: BaseServices): void {
   });
 
   function getMarkPosition({ position }: MobMark): Partial<NewLogEntry> | null {
-    return position && { lat: position.lat, lon: position.lon, accuracyM: position.accuracyM, fixAgeMs: -position.fixOffsetMs };
+    return (
+      position && {
+        lat: position.lat,
+        lon: position.lon,
+        accuracyM: position.accuracyM,
+        fixAgeMs: -position.fixOffsetMs,
+      }
+    );
   }
 
   mob.subscribeToChanges(({ type, event }) => {
@@ -56,7 +86,9 @@ export function startAutomaticEntries(dependencies: BaseServices): void {
     for (const locatedMark of event.marks) {
       const position = getMarkPosition(locatedMark);
       if (!position || !unlocatedMarkIds.delete(locatedMark.id)) continue;
-      persistence.saveState(`entry-position:${locatedMark.id}`, 'logbook entry', (orm) => updateEntry(orm, platform.clock, locatedMark.id, position));
+      persistence.saveState(`entry-position:${locatedMark.id}`, 'logbook entry', (orm) =>
+        updateEntry(orm, platform.clock, locatedMark.id, position),
+      );
     }
   });
 }

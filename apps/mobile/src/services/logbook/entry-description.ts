@@ -1,3 +1,9 @@
+import { isFixAccurate } from '@skipper/anchor';
+import { formatDateWithYear, formatDuration, formatUtcOffset, MINUTE_MS, SECOND_MS, type Position } from '@skipper/geo';
+import { formatDateTime } from '../../format/date-time';
+import { formatBearing, UNKNOWN_VALUE, type FormattedQuantity, type UnitFormatter } from '../../format/unit-formatter';
+import type { LogEntry } from './entry-repository';
+
 /** An older fix is shown with its age. */
 const MAXIMUM_UNMARKED_FIX_AGE_MS = 30 * SECOND_MS;
 const MAXIMUM_UNMARKED_DELAY_MS = 5 * MINUTE_MS;
@@ -40,7 +46,11 @@ export function describeEntryPosition(entry: LogEntry, units: UnitFormatter): st
 }
 
 /** The readings that entry holds. includesMissing adds those of the phone's own sensors as unknown values. */
-export function listEntryReadings(entry: LogEntry, units: UnitFormatter, includesMissing = false): { label: string; quantity: FormattedQuantity }[] {
+export function listEntryReadings(
+  entry: LogEntry,
+  units: UnitFormatter,
+  includesMissing = false,
+): { label: string; quantity: FormattedQuantity }[] {
   const isKnown = ({ quantity }: { quantity: FormattedQuantity }): boolean => quantity.value !== UNKNOWN_VALUE;
   const phoneReadings = [
     { label: 'COG', quantity: formatBearing(entry.cogDeg) },
@@ -70,7 +80,13 @@ export function describeEntryDay({ occurredAtMs, timeZone }: LogEntry): string {
 }
 
 export function formatPositionReport(entry: LogEntry, units: UnitFormatter): string {
-  return [describeEntryPosition(entry, units), formatDateTime(entry.occurredAtMs, 'UTC'), describeEntryReadings(entry, units)].filter(Boolean).join('\n');
+  return [
+    describeEntryPosition(entry, units),
+    formatDateTime(entry.occurredAtMs, 'UTC'),
+    describeEntryReadings(entry, units),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** Says when a backdated entry was written and when an entry was edited, so that the log is honest as evidence. */

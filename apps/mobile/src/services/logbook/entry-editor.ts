@@ -1,3 +1,24 @@
+import { InputError, MINUTE_MS } from '@skipper/geo';
+import { eq } from 'drizzle-orm';
+import type { LiveQuery, Orm } from '../../db/database';
+import { logDrafts } from '../../db/schema/logbook';
+import type { PickedMedia } from '../../platform/camera';
+import type { CoreServices } from '../create-core-services';
+import { getMediaType } from '../media/media-paths';
+import { compressMedia, pickMedia, type PickRequest } from '../media/media-picker';
+import type { MediaStore } from '../media/media-store';
+import { findTrackPosition } from '../voyages/track-repository';
+import type { VoyageService } from '../voyages/voyage-service';
+import {
+  createEntry,
+  findVoyageId,
+  getFixPosition,
+  insertEntry,
+  updateEntry,
+  type LogEntry,
+  type NewLogEntry,
+} from './entry-repository';
+
 export const NEW_ENTRY_DRAFT_ID = 'new';
 const ESTIMATED_MEDIA_BYTES = { photo: 10e6, video: 200e6 };
 
@@ -24,10 +45,13 @@ export interface EntryEditor {
   saveEntry(draftId: string, input: EntryInput): Promise<void>;
 }
 
-export function createEntryEditor(dependencies: CoreServices & { media: MediaStore; voyages: VoyageService }): EntryEditor {
+export function createEntryEditor(
+  dependencies: CoreServices & { media: MediaStore; voyages: VoyageService },
+): EntryEditor {
   const { database, lifecycle, location, media, persistence, platform, settings, voyages } = dependencies;
   const { camera, clock } = platform;
-  const deleteDraft = (orm: Orm, draftId: string): PromiseLike<unknown> => orm.delete(logDrafts).where(eq(logDrafts.id, draftId));
+  const deleteDraft = (orm: Orm, draftId: string): PromiseLike<unknown> =>
+    orm.delete(logDrafts).where(eq(logDrafts.id, draftId));
 
   function writeDraft(orm: Orm, id: string, changes: DraftChanges): PromiseLike<unknown> {
     const row = { ...changes, id, updatedAtMs: clock.getTimeMs() };
@@ -45,7 +69,9 @@ export function createEntryEditor(dependencies: CoreServices & { media: MediaSto
     if (!pickedMedia) return false;
     const source = await compressMedia(platform, pickedMedia);
     await changeDraft(NEW_ENTRY_DRAFT_ID, () =>
-      media.addMedia(source, (orm, mediaName) => writeDraft(orm, NEW_ENTRY_DRAFT_ID, { mediaName, durationMs: source.durationMs })),
+      media.addMedia(source, (orm, mediaName) =>
+        writeDraft(orm, NEW_ENTRY_DRAFT_ID, { mediaName, durationMs: source.durationMs }),
+      ),
     );
     return true;
   }
@@ -58,7 +84,12 @@ export function createEntryEditor(dependencies: CoreServices & { media: MediaSto
     return { voyageId, ...getFixPosition(fix, clock), ...trackPosition };
   }
 
-  async function writeEntry(orm: Orm, draftId: string, { time, ...texts }: EntryInput, draft?: LogDraft): Promise<void> {
+  async function writeEntry(
+    orm: Orm,
+    draftId: string,
+    { time, ...texts }: EntryInput,
+    draft?: LogDraft,
+  ): Promise<void> {
     if (draftId === NEW_ENTRY_DRAFT_ID) {
       const { mediaName = null, durationMs } = draft ?? {};
       if (!texts.text && mediaName === null) throw new InputError('Write something, or add a photo or a video.');
@@ -66,7 +97,11 @@ export function createEntryEditor(dependencies: CoreServices & { media: MediaSto
       const entry = createEntry(platform, { type, mediaName, durationMs, ...texts, ...time });
       await insertEntry(orm, { ...entry, ...(await locateEntry(orm, entry.occurredAtMs)) });
     } else {
-      await updateEntry(orm, clock, draftId, { ...texts, ...time, ...(time && (await locateEntry(orm, time.occurredAtMs))) });
+      await updateEntry(orm, clock, draftId, {
+        ...texts,
+        ...time,
+        ...(time && (await locateEntry(orm, time.occurredAtMs))),
+      });
     }
     await deleteDraft(orm, draftId);
   }
@@ -74,7 +109,8 @@ export function createEntryEditor(dependencies: CoreServices & { media: MediaSto
   lifecycle.runTask('getPendingMedia', () => settings.loaded.then(camera.getPendingMedia).then(attachPickedMedia));
   return {
     queryDrafts: () => database.createLiveQuery([logDrafts], (orm) => orm.select().from(logDrafts)),
-    updateDraft: (draftId, changes) => persistence.saveState(`draft:${draftId}`, 'draft', (orm) => writeDraft(orm, draftId, changes)),
+    updateDraft: (draftId, changes) =>
+      persistence.saveState(`draft:${draftId}`, 'draft', (orm) => writeDraft(orm, draftId, changes)),
     async attachMedia(request) {
       await media.requireFreeSpace(ESTIMATED_MEDIA_BYTES[request.kind]);
       return attachPickedMedia(await pickMedia(dependencies, request));
@@ -86,7 +122,8 @@ export function createEntryEditor(dependencies: CoreServices & { media: MediaSto
     discardDraft: (draftId) => changeDraft(draftId, () => database.runTransaction((orm) => deleteDraft(orm, draftId))),
     async saveEntry(draftId, input) {
       if (input.time) {
-        if (input.time.occurredAtMs > clock.getTimeMs()) throw new InputError('That time is in the future. Check the date and the time.');
+        if (input.time.occurredAtMs > clock.getTimeMs())
+          throw new InputError('That time is in the future. Check the date and the time.');
         voyages.flushTrack();
       }
       await changeDraft(draftId, (draft) => database.runTransaction((orm) => writeEntry(orm, draftId, input, draft)));

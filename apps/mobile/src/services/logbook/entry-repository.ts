@@ -1,3 +1,13 @@
+import { MINUTE_MS, normalizeSearchText } from '@skipper/geo';
+import { and, desc, eq, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Orm } from '../../db/database';
+import { logEntries, voyages } from '../../db/schema/logbook';
+import type { Clock } from '../../platform/clock';
+import type { Platform } from '../../platform/platform';
+import type { LiveFix } from '../location/fix-filter';
+import { computeAgeMs, getInstant } from '../runtime/time';
+
 export type LogEntry = typeof logEntries.$inferSelect;
 export type NewLogEntry = Omit<typeof logEntries.$inferInsert, 'searchText'>;
 export type EntryValues = Partial<NewLogEntry> & Pick<LogEntry, 'type'>;
@@ -41,7 +51,9 @@ export async function findVoyageId(orm: Orm, timeMs: number): Promise<string | n
   const [voyage] = await orm
     .select({ id: voyages.id })
     .from(voyages)
-    .where(and(lt(voyages.startedAtMs, timeMs + MINUTE_MS), or(isNull(voyages.endedAtMs), gte(voyages.endedAtMs, timeMs))))
+    .where(
+      and(lt(voyages.startedAtMs, timeMs + MINUTE_MS), or(isNull(voyages.endedAtMs), gte(voyages.endedAtMs, timeMs))),
+    )
     .orderBy(desc(voyages.startedAtMs))
     .limit(1);
   return voyage?.id ?? null;
@@ -50,7 +62,10 @@ export async function findVoyageId(orm: Orm, timeMs: number): Promise<string | n
 /** Unless entry names its voyage, it joins the one that was open at its time. */
 export async function insertEntry(orm: Orm, entry: NewLogEntry): Promise<void> {
   const voyageId = entry.voyageId ?? (await findVoyageId(orm, entry.occurredAtMs));
-  await orm.insert(logEntries).values({ ...entry, voyageId, searchText: computeSearchText(entry) }).onConflictDoNothing();
+  await orm
+    .insert(logEntries)
+    .values({ ...entry, voyageId, searchText: computeSearchText(entry) })
+    .onConflictDoNothing();
 }
 
 export async function selectEntry(orm: Orm, entryId: string): Promise<LogEntry | null> {
@@ -58,9 +73,17 @@ export async function selectEntry(orm: Orm, entryId: string): Promise<LogEntry |
   return entry ?? null;
 }
 
-export async function updateEntry(orm: Orm, clock: Clock, entryId: string, changes: Partial<NewLogEntry>): Promise<void> {
+export async function updateEntry(
+  orm: Orm,
+  clock: Clock,
+  entryId: string,
+  changes: Partial<NewLogEntry>,
+): Promise<void> {
   const searchText = computeSearchText({ ...(await selectEntry(orm, entryId)), ...changes });
-  await orm.update(logEntries).set({ ...changes, searchText, updatedAtMs: computeUpdateTime(logEntries, clock) }).where(eq(logEntries.id, entryId));
+  await orm
+    .update(logEntries)
+    .set({ ...changes, searchText, updatedAtMs: computeUpdateTime(logEntries, clock) })
+    .where(eq(logEntries.id, entryId));
 }
 
 /** Most recent first. */
@@ -68,10 +91,19 @@ export function selectEntries(orm: Orm, { voyageId, searchText, limit }: EntryFi
   const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean).slice(0, MAXIMUM_SEARCH_WORD_COUNT);
   const conditions = words.map((word) => sql`instr(${logEntries.searchText}, ${word})`);
   if (voyageId !== null) conditions.push(eq(logEntries.voyageId, voyageId));
-  return orm.select().from(logEntries).where(and(...conditions)).orderBy(desc(logEntries.occurredAtMs), desc(INSERTION_ORDER)).limit(limit);
+  return orm
+    .select()
+    .from(logEntries)
+    .where(and(...conditions))
+    .orderBy(desc(logEntries.occurredAtMs), desc(INSERTION_ORDER))
+    .limit(limit);
 }
 
 /** Oldest first. */
 export function selectVoyageEntries(orm: Orm, voyageId: string): PromiseLike<LogEntry[]> {
-  return orm.select().from(logEntries).where(eq(logEntries.voyageId, voyageId)).orderBy(logEntries.occurredAtMs, INSERTION_ORDER);
+  return orm
+    .select()
+    .from(logEntries)
+    .where(eq(logEntries.voyageId, voyageId))
+    .orderBy(logEntries.occurredAtMs, INSERTION_ORDER);
 }

@@ -1,3 +1,14 @@
+import { getIsoDate } from '@skipper/geo';
+import { eq, inArray, type SQL } from 'drizzle-orm';
+import type { LiveQuery, Orm } from '../../db/database';
+import { logDrafts, logEntries } from '../../db/schema/logbook';
+import type { CoreServices } from '../create-core-services';
+import { getMediaPath, getMediaType, MEDIA_FORMATS } from '../media/media-paths';
+import type { MediaStore } from '../media/media-store';
+import { exportFile } from '../storage/export-file';
+import { ENTRY_TYPE_NAMES } from './entry-description';
+import { selectEntries, selectEntry, updateEntry, type EntryFilter, type LogEntry } from './entry-repository';
+
 export interface LogbookService {
   queryEntries(filter: EntryFilter): LiveQuery<LogEntry[]>;
   queryEntry(entryId: string): LiveQuery<LogEntry | null>;
@@ -11,7 +22,9 @@ export interface LogbookService {
 
 /** Deletes the entries that match condition, with their drafts. The caller passes their media to changeMedia. */
 export async function deleteEntries(orm: Orm, condition: SQL): Promise<void> {
-  await orm.delete(logDrafts).where(inArray(logDrafts.id, orm.select({ id: logEntries.id }).from(logEntries).where(condition)));
+  await orm
+    .delete(logDrafts)
+    .where(inArray(logDrafts.id, orm.select({ id: logEntries.id }).from(logEntries).where(condition)));
   await orm.delete(logEntries).where(condition);
 }
 
@@ -22,7 +35,9 @@ export function createLogbookService(dependencies: CoreServices & { media: Media
     queryEntries: (filter) => database.createLiveQuery([logEntries], (orm) => selectEntries(orm, filter)),
     queryEntry: (entryId) => database.createLiveQuery([logEntries], (orm) => selectEntry(orm, entryId)),
     queryEntryCount: (voyageId) =>
-      database.createLiveQuery([logEntries], (orm) => orm.$count(logEntries, voyageId === null ? undefined : eq(logEntries.voyageId, voyageId))),
+      database.createLiveQuery([logEntries], (orm) =>
+        orm.$count(logEntries, voyageId === null ? undefined : eq(logEntries.voyageId, voyageId)),
+      ),
     setEntryText: (entryId, text) =>
       persistence.saveState(`entry-text:${entryId}`, 'note', (orm) => updateEntry(orm, clock, entryId, { text })),
     deleteEntry: ({ id, mediaName }) =>

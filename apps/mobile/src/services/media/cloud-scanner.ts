@@ -1,3 +1,13 @@
+import type { SkyInterpretation, SkyType } from '@skipper/clouds';
+import { createStore } from 'zustand/vanilla';
+import type { Orm } from '../../db/database';
+import type { PickedMedia } from '../../platform/camera';
+import type { BaseServices } from '../create-base-services';
+import { createEntry, getFixPosition, insertEntry, type NewLogEntry } from '../logbook/entry-repository';
+import type { ReadonlyStore } from '../runtime/store';
+import { compressMedia, pickMedia, type PickRequest } from './media-picker';
+import type { MediaStore } from './media-store';
+
 const MODEL_INPUT_QUALITY = 0.9;
 
 export interface SkyScan {
@@ -23,7 +33,8 @@ export function createCloudScanner(dependencies: BaseServices & { media: MediaSt
   const { account, database, location, media, platform } = dependencies;
   const { camera, clock, fileStore } = platform;
   const store = createStore<SkyScan | null>(() => null);
-  const updateScan = (changes: Partial<SkyScan>): void => store.setState((scan) => scan && { ...scan, ...changes }, true);
+  const updateScan = (changes: Partial<SkyScan>): void =>
+    store.setState((scan) => scan && { ...scan, ...changes }, true);
 
   async function interpretPhoto({ uri }: PickedMedia): Promise<SkyInterpretation> {
     const { interpretSkyPhoto, SKY_PHOTO_LIMITS } = await import('@skipper/clouds');
@@ -44,13 +55,17 @@ export function createCloudScanner(dependencies: BaseServices & { media: MediaSt
       const entry = createEntry(platform, { type: 'cloud', ...getFixPosition(location.getCurrentFix(), clock) });
       const interpretation = await interpretPhoto(photo);
       const isReadable = interpretation.outcome !== 'unreadable';
-      store.setState({ photo: isReadable ? photo : null, interpretation, entry, chosenType: null, isSaved: false }, true);
+      store.setState(
+        { photo: isReadable ? photo : null, interpretation, entry, chosenType: null, isSaved: false },
+        true,
+      );
     },
     chooseType: (chosenType) => updateScan({ chosenType }),
     async saveScan(description) {
       const scan = store.getState();
       if (!scan?.photo || scan.isSaved) return;
-      const saveRow = (orm: Orm, mediaName?: string): Promise<void> => insertEntry(orm, { ...scan.entry, ...description, mediaName });
+      const saveRow = (orm: Orm, mediaName?: string): Promise<void> =>
+        insertEntry(orm, { ...scan.entry, ...description, mediaName });
       if (account.store.getState().isPremium) await media.addMedia(await compressMedia(platform, scan.photo), saveRow);
       else await database.runTransaction(saveRow);
       updateScan({ isSaved: true });

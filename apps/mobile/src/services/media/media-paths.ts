@@ -1,3 +1,5 @@
+import type { StoragePath } from '../../platform/file-store';
+
 export type MediaType = 'photo' | 'video' | 'audio';
 
 export const MEDIA_DIRECTORY = 'documents/media';

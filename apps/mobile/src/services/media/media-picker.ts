@@ -1,3 +1,9 @@
+import { formatStopwatch, InputError, MINUTE_MS, SECOND_MS } from '@skipper/geo';
+import type { MediaRequest, PickedMedia } from '../../platform/camera';
+import type { Platform } from '../../platform/platform';
+import type { CoreServices } from '../create-core-services';
+import type { MediaSource } from './media-store';
+
 const MAXIMUM_VIDEO_DURATION_MS = MINUTE_MS;
 /** A camera that stops at the limit overshoots it by some frames. */
 const DURATION_TOLERANCE_MS = SECOND_MS;
@@ -19,15 +25,25 @@ export async function pickMedia(
 }
 
 /** Returns temporary files for MediaStore.addMedia. Throws InputError for a long video or an unreadable file. */
-export async function compressMedia({ camera, logger }: Pick<Platform, 'camera' | 'logger'>, { kind, uri, durationMs }: PickedMedia): Promise<MediaSource> {
+export async function compressMedia(
+  { camera, logger }: Pick<Platform, 'camera' | 'logger'>,
+  { kind, uri, durationMs }: PickedMedia,
+): Promise<MediaSource> {
   if (durationMs !== null && durationMs > MAXIMUM_VIDEO_DURATION_MS + DURATION_TOLERANCE_MS) {
     throw new InputError(`This video lasts ${formatStopwatch(durationMs)}. Trim it to 60 s and try again.`);
   }
   try {
     const isPhoto = kind === 'photo';
-    const compressedUri = await (isPhoto ? camera.compressPhoto(uri, PHOTO_OPTIONS) : camera.compressVideo(uri, VIDEO_OPTIONS));
+    const compressedUri = await (isPhoto
+      ? camera.compressPhoto(uri, PHOTO_OPTIONS)
+      : camera.compressVideo(uri, VIDEO_OPTIONS));
     const frameUri = isPhoto ? compressedUri : await camera.createVideoThumbnail(compressedUri);
-    return { type: kind, uri: compressedUri, thumbnailUri: await camera.compressPhoto(frameUri, THUMBNAIL_OPTIONS), durationMs };
+    return {
+      type: kind,
+      uri: compressedUri,
+      thumbnailUri: await camera.compressPhoto(frameUri, THUMBNAIL_OPTIONS),
+      durationMs,
+    };
   } catch (error) {
     logger.logError(`compressMedia failed: kind=${kind}`, error);
     throw new InputError(`Couldn’t read this ${kind}. Try another one.`);

@@ -1,3 +1,11 @@
+import { formatNumber, InputError } from '@skipper/geo';
+import { and, sql } from 'drizzle-orm';
+import type { Orm } from '../../db/database';
+import { logDrafts, logEntries, pendingMedia, voiceRecordings } from '../../db/schema/logbook';
+import type { CoreServices } from '../create-core-services';
+import { createRepeatingTask } from '../runtime/repeating-task';
+import { getMediaPath, getThumbnailName, listMediaFileNames, MEDIA_FORMATS, type MediaType } from './media-paths';
+
 /** Media and backups leave this much free, so that the database can still record a watch or a MOB position. */
 const RESERVED_BYTES = 50e6;
 const LOW_STORAGE_BYTES = 500e6;
@@ -31,7 +39,9 @@ export function formatStorageSize(byteCount: number): string {
   return byteCount < 1e9 ? `${Math.ceil(byteCount / 1e6)} MB` : `${formatNumber(byteCount / 1e9, 1, 'up')} GB`;
 }
 
-export function createMediaStore(dependencies: Pick<CoreServices, 'database' | 'lifecycle' | 'platform' | 'settings'>): MediaStore {
+export function createMediaStore(
+  dependencies: Pick<CoreServices, 'database' | 'lifecycle' | 'platform' | 'settings'>,
+): MediaStore {
   const { database, lifecycle, settings } = dependencies;
   const { device, fileStore } = dependencies.platform;
   let activeTaskCount = 0;
@@ -41,7 +51,10 @@ export function createMediaStore(dependencies: Pick<CoreServices, 'database' | '
     const conditions = OWNER_TABLES.map(
       (table) => sql`not exists (select 1 from ${table} where ${table.mediaName} = ${pendingMedia.mediaName})`,
     );
-    const orphans = await orm.select().from(pendingMedia).where(and(...conditions));
+    const orphans = await orm
+      .select()
+      .from(pendingMedia)
+      .where(and(...conditions));
     for (const fileName of orphans.flatMap(({ mediaName }) => listMediaFileNames(mediaName))) {
       await fileStore.deletePath(getMediaPath(fileName));
     }

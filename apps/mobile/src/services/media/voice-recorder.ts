@@ -1,3 +1,15 @@
+import { clampNumber, InputError, MINUTE_MS } from '@skipper/geo';
+import { Mutex } from 'async-mutex';
+import { mean, range } from 'd3-array';
+import { createStore } from 'zustand/vanilla';
+import { voiceRecordings } from '../../db/schema/logbook';
+import type { AudioRecording, RecordingHandle } from '../../platform/audio';
+import type { Unsubscribe } from '../../platform/subscription';
+import type { CoreServices } from '../create-core-services';
+import type { ReadonlyStore } from '../runtime/store';
+import { getInstant, startInterval } from '../runtime/time';
+import type { MediaStore } from './media-store';
+
 export const MAXIMUM_RECORDING_DURATION_MS = 10 * MINUTE_MS;
 const LEVEL_INTERVAL_MS = 100;
 const METER_FLOOR_DB = -60;
@@ -94,7 +106,9 @@ export function createVoiceRecorder(dependencies: CoreServices & { media: MediaS
 
   alarms.store.subscribe(() => isAlarmRinging() && interruptRecording('alarm'));
   // The system pauses a recording in the background, and a paused file is unplayable if the process then dies.
-  lifecycle.addCleanup(device.subscribeToForeground((isForeground) => !isForeground && interruptRecording('background')));
+  lifecycle.addCleanup(
+    device.subscribeToForeground((isForeground) => !isForeground && interruptRecording('background')),
+  );
   lifecycle.addCleanup(() => lifecycle.runTask('stopRecording', () => session?.handle.stopRecording()));
   return {
     store,

@@ -1,3 +1,23 @@
+import {
+  convertDegreesToRadians,
+  convertRadiansToDegrees,
+  getUtcOffsetMin,
+  HOUR_MS,
+  MINUTE_MS,
+  normalizeBearingDeg,
+  SECOND_MS,
+  type Fix,
+} from '@skipper/geo';
+import { mean, sum } from 'd3-array';
+import type { Clock } from '../../platform/clock';
+import type { Unsubscribe } from '../../platform/subscription';
+import type { BaseServices } from '../create-base-services';
+import { queueEntry } from '../logbook/automatic-entries';
+import { ENTRY_TYPE_NAMES } from '../logbook/entry-description';
+import { createEntry, type NewLogEntry } from '../logbook/entry-repository';
+import { MINIMUM_UNDER_WAY_SPEED_KN } from './odometer';
+import { MAXIMUM_TRACK_GAP_MS } from './track-filter';
+
 /** COG and SOG are averaged over this time, which spans many waves. */
 const AVERAGING_WINDOW_MS = 2 * MINUTE_MS;
 /** The first fix of the hour triggers the entry. With none in this time, it is written from the last one. */
@@ -21,7 +41,10 @@ function computeAverageMotion(fixes: readonly Fix[]): Pick<Fix, 'cogDeg' | 'sogK
     sum(fixes, (fix) => (fix.cogDeg === null ? 0 : (fix.sogKn ?? 0) * project(convertDegreesToRadians(fix.cogDeg))));
   const [eastKn, northKn] = [sumComponent(Math.sin), sumComponent(Math.cos)];
   const hasCourse = (sogKn ?? 0) >= MINIMUM_UNDER_WAY_SPEED_KN && (eastKn !== 0 || northKn !== 0);
-  return { sogKn, cogDeg: hasCourse ? normalizeBearingDeg(convertRadiansToDegrees(Math.atan2(eastKn, northKn))) : null };
+  return {
+    sogKn,
+    cogDeg: hasCourse ? normalizeBearingDeg(convertRadiansToDegrees(Math.atan2(eastKn, northKn))) : null,
+  };
 }
 
 /** Writes an entry at each full hour of the phone's clock while isEnabled. */
@@ -36,9 +59,12 @@ export function startHourlyLog(
   let cancelTimer = scheduleCheck();
 
   function scheduleCheck(): Unsubscribe {
-    return clock.startTimer(() => {
-      if (!writeDueEntry()) cancelTimer = scheduleCheck();
-    }, hourStartMs + HOUR_MS + FIX_TIMEOUT_MS - clock.getTimeMs());
+    return clock.startTimer(
+      () => {
+        if (!writeDueEntry()) cancelTimer = scheduleCheck();
+      },
+      hourStartMs + HOUR_MS + FIX_TIMEOUT_MS - clock.getTimeMs(),
+    );
   }
 
   function getFixValues(): Partial<NewLogEntry> | null {
@@ -67,7 +93,9 @@ export function startHourlyLog(
       windDirectionDeg,
       ...getFixValues(),
     });
-    lifecycle.runTask('writeHourlyEntry', async () => queueEntry(dependencies, { ...entry, pressureHpa: await pressureReader.readPressureHpa() }));
+    lifecycle.runTask('writeHourlyEntry', async () =>
+      queueEntry(dependencies, { ...entry, pressureHpa: await pressureReader.readPressureHpa() }),
+    );
     return true;
   }
 
@@ -76,7 +104,9 @@ export function startHourlyLog(
     addFixes(fixes) {
       const lastTimeMs = fixes.at(-1)?.timestampMs;
       if (lastTimeMs !== undefined) {
-        recentFixes = [...recentFixes, ...fixes].filter(({ timestampMs }) => Math.abs(lastTimeMs - timestampMs) < AVERAGING_WINDOW_MS);
+        recentFixes = [...recentFixes, ...fixes].filter(
+          ({ timestampMs }) => Math.abs(lastTimeMs - timestampMs) < AVERAGING_WINDOW_MS,
+        );
       }
       // Android suspends timers while the phone sleeps, and a fix wakes it.
       writeDueEntry();

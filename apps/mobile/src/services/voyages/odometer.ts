@@ -1,3 +1,6 @@
+import { clampNumber, computeDistanceM, computeDistanceNm, HOUR_MS, METERS_PER_NM, type Fix } from '@skipper/geo';
+import { sum } from 'd3-array';
+
 export const MINIMUM_UNDER_WAY_SPEED_KN = 0.5;
 /** Distance is summed over chords of at least this length, which are long compared with GPS noise. */
 const MINIMUM_CHORD_M = 60;

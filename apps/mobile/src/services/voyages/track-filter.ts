@@ -1,3 +1,6 @@
+import { isFixAccurate } from '@skipper/anchor';
+import { computeDistanceM, HOUR_MS, METERS_PER_NM, MINUTE_MS, type Fix } from '@skipper/geo';
+
 /** Between fixes further apart than this, the boat's path is unknown. */
 export const MAXIMUM_TRACK_GAP_MS = 20 * MINUTE_MS;
 const MAXIMUM_BOAT_SPEED_KN = 50;
@@ -45,7 +48,12 @@ export function filterTrackFix(state: TrackFilterState, fix: Fix): TrackFilterRe
   const continuesCandidates =
     lastCandidate !== undefined &&
     isReachable(lastCandidate, fix) &&
-    !(lastFix && isReachable(lastFix, fix) && !getUnconfirmedFix(state) && computeDistanceM(lastFix, fix) < computeDistanceM(lastCandidate, fix));
+    !(
+      lastFix &&
+      isReachable(lastFix, fix) &&
+      !getUnconfirmedFix(state) &&
+      computeDistanceM(lastFix, fix) < computeDistanceM(lastCandidate, fix)
+    );
   if (!continuesCandidates) {
     return lastFix && fix.timestampMs - lastFix.timestampMs <= MAXIMUM_TRACK_GAP_MS && isReachable(lastFix, fix)
       ? { state: acceptedState, acceptedFixes: [fix], isRelocation: false }

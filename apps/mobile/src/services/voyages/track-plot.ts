@@ -1,3 +1,7 @@
+import { computeBounds, convertDegreesToRadians, EARTH_RADIUS_M, normalizeLongitudeDeg } from '@skipper/geo';
+import simplify from 'simplify-js';
+import type { TrackSegments } from './track-repository';
+
 /** A track that spans less is drawn small, so that jitter on a mooring does not fill the plot. */
 const MINIMUM_SPAN_M = 500;
 const PATH_TOLERANCE = 0.4;
@@ -34,7 +38,10 @@ export function computeTrackPlot(segments: TrackSegments, width: number, height:
   const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
   const metersPerLatDeg = EARTH_RADIUS_M * convertDegreesToRadians(1);
   const metersPerLonDeg = metersPerLatDeg * Math.cos(convertDegreesToRadians(center.lat));
-  const metersPerUnit = Math.max(((east - west) * metersPerLonDeg) / width, Math.max((north - south) * metersPerLatDeg, MINIMUM_SPAN_M) / height);
+  const metersPerUnit = Math.max(
+    ((east - west) * metersPerLonDeg) / width,
+    Math.max((north - south) * metersPerLatDeg, MINIMUM_SPAN_M) / height,
+  );
   const points = positions.map(({ lat, lon }) => ({
     x: (normalizeLongitudeDeg(lon - center.lon) * metersPerLonDeg) / metersPerUnit,
     y: ((center.lat - lat) * metersPerLatDeg) / metersPerUnit,

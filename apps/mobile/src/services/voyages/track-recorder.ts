@@ -1,3 +1,9 @@
+import { computeDistanceM, MINUTE_MS, SECOND_MS, type Fix } from '@skipper/geo';
+import type { CoreServices } from '../create-core-services';
+import { advanceOdometer, EMPTY_RUN, measureFinalRun, sumRuns, type Run } from './odometer';
+import { MAXIMUM_TRACK_GAP_MS } from './track-filter';
+import { saveVoyageChunk, type TrackChunk } from './track-repository';
+
 const POINTS_PER_CHUNK = 360;
 const UNDER_WAY_POINT_INTERVAL_MS = 10 * SECOND_MS;
 const RESTING_POINT_INTERVAL_MS = MINUTE_MS;
@@ -29,7 +35,9 @@ export function createTrackRecorder(
     const savedChunk = chunk;
     if (!savedChunk) return;
     savedAtMs = savedChunk.points.at(-1)?.timestampMs ?? savedAtMs;
-    persistence.saveState(`voyage-track:${voyage.id}:${savedChunk.startMs}`, 'voyage track', (orm) => saveVoyageChunk(orm, platform.clock, savedChunk));
+    persistence.saveState(`voyage-track:${voyage.id}:${savedChunk.startMs}`, 'voyage track', (orm) =>
+      saveVoyageChunk(orm, platform.clock, savedChunk),
+    );
   }
 
   function addRun(run: Run): void {
@@ -39,7 +47,8 @@ export function createTrackRecorder(
   }
 
   function appendLastFix(): void {
-    if (chunk && odometer && chunk.points.at(-1) !== odometer.lastFix) chunk = { ...chunk, points: [...chunk.points, odometer.lastFix] };
+    if (chunk && odometer && chunk.points.at(-1) !== odometer.lastFix)
+      chunk = { ...chunk, points: [...chunk.points, odometer.lastFix] };
   }
 
   function saveTrack(): void {
@@ -51,7 +60,9 @@ export function createTrackRecorder(
     const lastPoint = chunk?.points.at(-1);
     if (!lastPoint) return true;
     const hasMoved = computeDistanceM(lastPoint, fix) >= MINIMUM_POINT_SPACING_M;
-    return fix.timestampMs - lastPoint.timestampMs >= (hasMoved ? UNDER_WAY_POINT_INTERVAL_MS : RESTING_POINT_INTERVAL_MS);
+    return (
+      fix.timestampMs - lastPoint.timestampMs >= (hasMoved ? UNDER_WAY_POINT_INTERVAL_MS : RESTING_POINT_INTERVAL_MS)
+    );
   }
 
   return {

@@ -1,3 +1,14 @@
+import { interpolateGreatCircle, MINUTE_MS, projectToLocalPlane, type Position } from '@skipper/geo';
+import { and, asc, desc, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import simplify from 'simplify-js';
+import type { Orm } from '../../db/database';
+import { voyages, voyageTrackChunks } from '../../db/schema/logbook';
+import type { Clock } from '../../platform/clock';
+import { decodeTrack, encodeTrack, type TrackPoint } from '../location/track-codec';
+import { computeUpdateTime } from '../logbook/entry-repository';
+import type { Run } from './odometer';
+
 const OUTLINE_TOLERANCE_M = 10;
 /** A track point stands for the boat's position within this time of it. */
 const POINT_VALIDITY_MS = MINUTE_MS;
@@ -34,26 +45,49 @@ const sumChunks = (column: SQLiteColumn): SQL =>
   sql`(select total(${column}) from ${voyageTrackChunks} where ${voyageTrackChunks.voyageId} = ${voyages.id})`;
 
 /** The values that make a voyage's totals the sums over its chunks. */
-export const VOYAGE_TOTALS = { distanceNm: sumChunks(voyageTrackChunks.distanceNm), underWayMs: sumChunks(voyageTrackChunks.underWayMs) };
+export const VOYAGE_TOTALS = {
+  distanceNm: sumChunks(voyageTrackChunks.distanceNm),
+  underWayMs: sumChunks(voyageTrackChunks.underWayMs),
+};
 
 /** Has no effect when the voyage has been deleted. */
 export async function saveVoyageChunk(orm: Orm, clock: Clock, chunk: TrackChunk): Promise<void> {
   const isVoyage = eq(voyages.id, chunk.voyageId);
   if ((await orm.$count(voyages, isVoyage)) === 0) return;
-  const row = { ...chunk, updatedAtMs: clock.getTimeMs(), outline: encodeTrack(computeOutline(chunk.points)), points: encodeTrack(chunk.points) };
-  await orm.insert(voyageTrackChunks).values(row).onConflictDoUpdate({ target: [voyageTrackChunks.voyageId, voyageTrackChunks.startMs], set: row });
-  await orm.update(voyages).set({ ...VOYAGE_TOTALS, updatedAtMs: computeUpdateTime(voyages, clock) }).where(isVoyage);
+  const row = {
+    ...chunk,
+    updatedAtMs: clock.getTimeMs(),
+    outline: encodeTrack(computeOutline(chunk.points)),
+    points: encodeTrack(chunk.points),
+  };
+  await orm
+    .insert(voyageTrackChunks)
+    .values(row)
+    .onConflictDoUpdate({ target: [voyageTrackChunks.voyageId, voyageTrackChunks.startMs], set: row });
+  await orm
+    .update(voyages)
+    .set({ ...VOYAGE_TOTALS, updatedAtMs: computeUpdateTime(voyages, clock) })
+    .where(isVoyage);
 }
 
 export async function selectTrackOutline(orm: Orm, voyageId: string): Promise<TrackSegments> {
   const { startsSegment, outline, startMs } = voyageTrackChunks;
   return joinChunks(
-    await orm.select({ startsSegment, points: outline }).from(voyageTrackChunks).where(eq(voyageTrackChunks.voyageId, voyageId)).orderBy(startMs),
+    await orm
+      .select({ startsSegment, points: outline })
+      .from(voyageTrackChunks)
+      .where(eq(voyageTrackChunks.voyageId, voyageId))
+      .orderBy(startMs),
   );
 }
 
 /** The last chunk that starts at or before timeMs, or the first that starts after it. */
-export async function findChunk(orm: Orm, voyageId: string, side: 'before' | 'after', timeMs: number): Promise<typeof voyageTrackChunks.$inferSelect | undefined> {
+export async function findChunk(
+  orm: Orm,
+  voyageId: string,
+  side: 'before' | 'after',
+  timeMs: number,
+): Promise<typeof voyageTrackChunks.$inferSelect | undefined> {
   const [compare, order] = side === 'before' ? [lte, desc] : [gt, asc];
   const [chunk] = await orm
     .select()
@@ -68,14 +102,19 @@ export async function findChunk(orm: Orm, voyageId: string, side: 'before' | 'af
 export async function findTrackPosition(orm: Orm, voyageId: string, timeMs: number): Promise<Position | null> {
   const chunks = [await findChunk(orm, voyageId, 'before', timeMs), await findChunk(orm, voyageId, 'after', timeMs)];
   for (const points of joinChunks(chunks.filter((chunk) => chunk !== undefined))) {
-    const previous = points.findLast(({ timestampMs }) => timestampMs <= timeMs);
+    const previous = points.filter(({ timestampMs }) => timestampMs <= timeMs).at(-1);
     const next = points.find(({ timestampMs }) => timestampMs > timeMs);
     if (previous && next) {
-      const { lat, lon } = interpolateGreatCircle(previous, next, (timeMs - previous.timestampMs) / (next.timestampMs - previous.timestampMs));
+      const { lat, lon } = interpolateGreatCircle(
+        previous,
+        next,
+        (timeMs - previous.timestampMs) / (next.timestampMs - previous.timestampMs),
+      );
       return { lat, lon };
     }
     const endPoint = previous ?? next;
-    if (endPoint && Math.abs(endPoint.timestampMs - timeMs) <= POINT_VALIDITY_MS) return { lat: endPoint.lat, lon: endPoint.lon };
+    if (endPoint && Math.abs(endPoint.timestampMs - timeMs) <= POINT_VALIDITY_MS)
+      return { lat: endPoint.lat, lon: endPoint.lon };
   }
   return null;
 }

@@ -1,8 +1,13 @@
+import { formatClockTime, formatUtcOffset, getIsoDate, roundNumber, SECOND_MS } from '@skipper/geo';
+import { ENTRY_TYPE_NAMES } from '../logbook/entry-description';
+import type { LogEntry } from '../logbook/entry-repository';
+
 const BYTE_ORDER_MARK = '\ufeff';
 /** Text that a spreadsheet would evaluate. Papa Parse prefixes it with an apostrophe. */
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 
-const roundReading = (value: number | null, fractionDigits: number): number | null => (value === null ? null : roundNumber(value, fractionDigits));
+const roundReading = (value: number | null, fractionDigits: number): number | null =>
+  value === null ? null : roundNumber(value, fractionDigits);
 
 /** Units are fixed, whatever the user's preferences, and are named in the headers. */
 const CSV_COLUMNS: Readonly<Record<string, (entry: LogEntry) => string | number | null>> = {
@@ -36,5 +41,8 @@ export function convertEntryToCsvRow(entry: LogEntry): unknown[] {
 
 export async function formatVoyageCsv(rows: unknown[][]): Promise<string> {
   const { default: papaParse } = await import('papaparse');
-  return BYTE_ORDER_MARK + papaParse.unparse({ fields: Object.keys(CSV_COLUMNS), data: rows }, { escapeFormulae: FORMULA_PATTERN });
+  return (
+    BYTE_ORDER_MARK +
+    papaParse.unparse({ fields: Object.keys(CSV_COLUMNS), data: rows }, { escapeFormulae: FORMULA_PATTERN })
+  );
 }

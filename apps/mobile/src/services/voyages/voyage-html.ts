@@ -1,3 +1,21 @@
+import { formatClockTime, formatStopwatch, METERS_PER_NM, NM_PER_DISTANCE_UNIT } from '@skipper/geo';
+import { fromByteArray } from 'base64-js';
+import { groups, tickStep } from 'd3-array';
+import { formatDateTime } from '../../format/date-time';
+import { createQuantity, type UnitFormatter } from '../../format/unit-formatter';
+import {
+  describeEntryHistory,
+  describeEntryPosition,
+  describeEntryReadings,
+  ENTRY_TYPE_NAMES,
+} from '../logbook/entry-description';
+import type { LogEntry } from '../logbook/entry-repository';
+import type { Vessel } from '../vessels/vessel-service';
+import { computeTrackPlot } from './track-plot';
+import type { TrackSegments } from './track-repository';
+import { listRunReadings } from './voyage-description';
+import type { Voyage } from './voyage-service';
+
 const PLOT = { width: 680, height: 300, padding: 40 };
 /** The colours are for paper, and independent of the app's themes. */
 const STYLE_SHEET = `
@@ -60,14 +78,22 @@ export function formatEntryRow(entry: LogEntry, thumbnailBytes: Uint8Array | nul
       thumbnailBytes ? `<img alt="" src="data:image/jpeg;base64,${fromByteArray(thumbnailBytes)}">` : '',
       formatElement('small', describeEntryHistory(entry)),
     ],
-    [formatElement('p', describeEntryPosition(entry, units) ?? 'No position'), formatElement('small', describeEntryReadings(entry, units))],
+    [
+      formatElement('p', describeEntryPosition(entry, units) ?? 'No position'),
+      formatElement('small', describeEntryReadings(entry, units)),
+    ],
   ];
   return `<tr>${cells.map((parts) => `<td>${parts.join('')}</td>`).join('')}</tr>\n`;
 }
 
 /** A self-contained document for A4 paper. Each of rows holds the results of describeEntryDay and formatEntryRow. */
 export function formatVoyageHtml(
-  content: { voyage: Voyage; vessel: Vessel | undefined; outline: TrackSegments; rows: readonly { day: string; html: string }[] },
+  content: {
+    voyage: Voyage;
+    vessel: Vessel | undefined;
+    outline: TrackSegments;
+    rows: readonly { day: string; html: string }[];
+  },
   units: UnitFormatter,
 ): string {
   const { voyage, vessel, outline, rows } = content;
@@ -78,7 +104,10 @@ export function formatVoyageHtml(
     vessel?.draftM && `draft ${units.formatDimension(vessel.draftM)}`,
   ];
   const period = `${formatDateTime(startedAtMs, timeZone)} – ${endedAtMs === null ? 'still open' : formatDateTime(endedAtMs, timeZone)}`;
-  const totals = [...listRunReadings(voyage, units), { label: 'Entries', quantity: createQuantity(String(rows.length)) }];
+  const totals = [
+    ...listRunReadings(voyage, units),
+    { label: 'Entries', quantity: createQuantity(String(rows.length)) },
+  ];
   const dayTables = groups(rows, ({ day }) => day).map(
     ([day, dayRows]) => `<table><col style="width:15mm"><col><col style="width:58mm">
 <thead><tr><th colspan="3">${escapeHtml(day)}</th></tr></thead><tbody>${dayRows.map(({ html }) => html).join('')}</tbody></table>`,

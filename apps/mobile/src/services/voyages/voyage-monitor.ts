@@ -1,3 +1,13 @@
+import type { Fix } from '@skipper/geo';
+import { voyages } from '../../db/schema/logbook';
+import type { Unsubscribe } from '../../platform/subscription';
+import type { BaseServices } from '../create-base-services';
+import type { TrackPoint } from '../location/track-codec';
+import type { Setting } from '../settings/settings-service';
+import { startHourlyLog } from './hourly-log';
+import { filterTrackFix, getUnconfirmedFix, type TrackFilterState } from './track-filter';
+import { createTrackRecorder } from './track-recorder';
+
 export interface VoyageOptions {
   readonly recordsTrack: Setting<boolean>;
   readonly writesHourlyEntries: Setting<boolean>;
@@ -16,7 +26,8 @@ export function startVoyageMonitor(
   lastPoint: TrackPoint | undefined,
 ): VoyageMonitor {
   const { location, recordsTrack, writesHourlyEntries } = dependencies;
-  const lastFix = lastPoint && recordsTrack.getState() ? { ...lastPoint, cogDeg: null, sogKn: null, headingDeg: null } : null;
+  const lastFix =
+    lastPoint && recordsTrack.getState() ? { ...lastPoint, cogDeg: null, sogKn: null, headingDeg: null } : null;
   const track = createTrackRecorder(dependencies, voyage, lastFix);
   const hourlyLog = startHourlyLog(dependencies, {
     voyageId: voyage.id,
@@ -44,7 +55,12 @@ export function startVoyageMonitor(
     }
   }
 
-  const subscriptions = [location.subscribeToFixes(handleFix), recordsTrack.subscribe(applyOptions), writesHourlyEntries.subscribe(applyOptions), hourlyLog.stopLog];
+  const subscriptions = [
+    location.subscribeToFixes(handleFix),
+    recordsTrack.subscribe(applyOptions),
+    writesHourlyEntries.subscribe(applyOptions),
+    hourlyLog.stopLog,
+  ];
   applyOptions();
   const currentFix = location.getCurrentFix();
   if (currentFix && !lastFix) handleFix(currentFix);

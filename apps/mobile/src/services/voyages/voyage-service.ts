@@ -1,3 +1,19 @@
+import { formatDate, InputError } from '@skipper/geo';
+import { desc, eq, isNull } from 'drizzle-orm';
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+import type { DatabaseOperation, LiveQuery, Orm } from '../../db/database';
+import { logEntries, voyages, voyageTrackChunks } from '../../db/schema/logbook';
+import type { BaseServices } from '../create-base-services';
+import { decodeTrack, type TrackPoint } from '../location/track-codec';
+import { computeUpdateTime, createEntry, getFixPosition, insertEntry } from '../logbook/entry-repository';
+import { deleteEntries } from '../logbook/logbook-service';
+import type { MediaStore } from '../media/media-store';
+import type { ReadonlyStore } from '../runtime/store';
+import type { Setting } from '../settings/settings-service';
+import { findChunk, selectTrackOutline, type TrackSegments } from './track-repository';
+import { startVoyageMonitor, type VoyageMonitor, type VoyageOptions } from './voyage-monitor';
+
 export type Voyage = typeof voyages.$inferSelect;
 
 export interface VoyageService extends VoyageOptions {
@@ -28,8 +44,12 @@ export function createVoyageService(dependencies: BaseServices & { media: MediaS
   const { database, location, media, permissions, persistence, platform, settings, vessels } = dependencies;
   const { clock, device } = platform;
   const store = createStore<Voyage | null>(() => null);
-  const defineOption = (key: string): Setting<boolean> => settings.defineSetting({ key, scope: 'user', schema: v.boolean(), defaultValue: true });
-  const options = { recordsTrack: defineOption('recordsVoyageTrack'), writesHourlyEntries: defineOption('writesHourlyEntries') };
+  const defineOption = (key: string): Setting<boolean> =>
+    settings.defineSetting({ key, scope: 'user', schema: v.boolean(), defaultValue: true });
+  const options = {
+    recordsTrack: defineOption('recordsVoyageTrack'),
+    writesHourlyEntries: defineOption('writesHourlyEntries'),
+  };
   let monitor: VoyageMonitor | null = null;
 
   /** The monitor follows the table, so starting, ending, deleting, restoring and restarting share this path. */
@@ -49,7 +69,10 @@ export function createVoyageService(dependencies: BaseServices & { media: MediaS
   }
 
   function insertVoyageEntry(orm: Orm, voyageId: string, title: string): Promise<void> {
-    return insertEntry(orm, createEntry(platform, { type: 'voyage', voyageId, title, ...getFixPosition(location.getCurrentFix(), clock) }));
+    return insertEntry(
+      orm,
+      createEntry(platform, { type: 'voyage', voyageId, title, ...getFixPosition(location.getCurrentFix(), clock) }),
+    );
   }
 
   database.subscribeToTables([voyages], loadOpenVoyage);
@@ -58,13 +81,19 @@ export function createVoyageService(dependencies: BaseServices & { media: MediaS
     ...options,
     store,
     flushTrack: () => monitor?.saveTrack(),
-    queryVoyages: () => database.createLiveQuery([voyages], (orm) => orm.select().from(voyages).orderBy(desc(voyages.startedAtMs))),
+    queryVoyages: () =>
+      database.createLiveQuery([voyages], (orm) => orm.select().from(voyages).orderBy(desc(voyages.startedAtMs))),
     queryVoyage: (voyageId) =>
-      database.createLiveQuery([voyages], async (orm) => (await orm.select().from(voyages).where(eq(voyages.id, voyageId)))[0] ?? null),
-    queryOutline: (voyageId) => database.createLiveQuery([voyageTrackChunks], (orm) => selectTrackOutline(orm, voyageId)),
+      database.createLiveQuery(
+        [voyages],
+        async (orm) => (await orm.select().from(voyages).where(eq(voyages.id, voyageId)))[0] ?? null,
+      ),
+    queryOutline: (voyageId) =>
+      database.createLiveQuery([voyageTrackChunks], (orm) => selectTrackOutline(orm, voyageId)),
     async startVoyage(title) {
       const needsLocation = options.recordsTrack.getState() || options.writesHourlyEntries.getState();
-      if (needsLocation && (await permissions.requestPermission('location'))) await permissions.requestPermission('backgroundLocation');
+      if (needsLocation && (await permissions.requestPermission('location')))
+        await permissions.requestPermission('backgroundLocation');
       const [id, startedAtMs, timeZone] = [device.createUuid(), clock.getTimeMs(), clock.getTimeZone()];
       const { id: vesselId, name: vesselName } = vessels.store.getState().activeVessel ?? {};
       const row = { id, startedAtMs, timeZone, vesselId, vesselName, updatedAtMs: startedAtMs };
@@ -77,7 +106,10 @@ export function createVoyageService(dependencies: BaseServices & { media: MediaS
     },
     renameVoyage: (voyageId, title) =>
       persistence.saveState(`voyage-title:${voyageId}`, 'voyage name', (orm) =>
-        orm.update(voyages).set({ title, updatedAtMs: computeUpdateTime(voyages, clock) }).where(eq(voyages.id, voyageId)),
+        orm
+          .update(voyages)
+          .set({ title, updatedAtMs: computeUpdateTime(voyages, clock) })
+          .where(eq(voyages.id, voyageId)),
       ),
     endVoyage: () =>
       changeVoyages(async (orm) => {
@@ -90,13 +122,17 @@ export function createVoyageService(dependencies: BaseServices & { media: MediaS
       }),
     async deleteVoyage(voyageId, entryPolicy) {
       const isInVoyage = eq(logEntries.voyageId, voyageId);
-      const rows = await database.runQuery((orm) => orm.select({ mediaName: logEntries.mediaName }).from(logEntries).where(isInVoyage));
-      await media.changeMedia(rows.map(({ mediaName }) => mediaName), () =>
-        changeVoyages(async (orm) => {
-          if (entryPolicy === 'delete') await deleteEntries(orm, isInVoyage);
-          else await orm.update(logEntries).set({ voyageId: null }).where(isInVoyage);
-          await orm.delete(voyages).where(eq(voyages.id, voyageId));
-        }),
+      const rows = await database.runQuery((orm) =>
+        orm.select({ mediaName: logEntries.mediaName }).from(logEntries).where(isInVoyage),
+      );
+      await media.changeMedia(
+        rows.map(({ mediaName }) => mediaName),
+        () =>
+          changeVoyages(async (orm) => {
+            if (entryPolicy === 'delete') await deleteEntries(orm, isInVoyage);
+            else await orm.update(logEntries).set({ voyageId: null }).where(isInVoyage);
+            await orm.delete(voyages).where(eq(voyages.id, voyageId));
+          }),
       );
     },
   };
