@@ -14,7 +14,7 @@ import {
   runWithFault,
   startLogbookPhone,
 } from '../logbook/support/logbook-phone';
-import { sailLegs, storeEntitlement } from '../logbook/support/sample-logbook';
+import { sailLegs, storeEntitlement } from '../logbook/support/sample-logbook.mts';
 
 const TABLE_NAMES = BACKUP_TABLES.map(({ table }) => getTableName(table));
 /** Holds the signatures of zip records, at which a reader that searches for them would end the file. */

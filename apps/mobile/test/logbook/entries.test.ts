@@ -10,7 +10,7 @@ import {
   runWithFault,
   startLogbookPhone,
 } from './support/logbook-phone';
-import { DEPARTURE } from './support/sample-logbook';
+import { DEPARTURE } from './support/sample-logbook.mts';
 
 const listTexts = async (phone, filter?) => (await listEntries(phone, filter)).map(({ text }) => text);
 

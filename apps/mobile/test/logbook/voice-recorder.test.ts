@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@skipper/geo';
 import { expect, test } from 'vitest';
 import { armWatch, emitFixesAt } from '../../../../test-support/anchoring';
 import { expectMediaConsistency, listEntries, startLogbookPhone } from './support/logbook-phone';
-import { DEPARTURE, storeEntitlement } from './support/sample-logbook';
+import { DEPARTURE, storeEntitlement } from './support/sample-logbook.mts';
 
 const listRecordings = (phone) =>
   phone.waitUntilIdle().then(() => phone.services.recordings.queryRecordings().loadResult());

@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { advanceOdometer, measureFinalRun, sumRuns } from '../../src/services/voyages/odometer';
 import { filterTrackFix } from '../../src/services/voyages/track-filter';
 import { addNote, addPhoto, expectMediaConsistency, listEntries, startLogbookPhone } from './support/logbook-phone';
-import { DEPARTURE, sailLegs } from './support/sample-logbook';
+import { DEPARTURE, sailLegs } from './support/sample-logbook.mts';
 
 /** Fixes along legs of [hours, knots, course], each displaced by up to noiseM. */
 function generateFixes(legs, { stepS = 2, noiseM = 0, hasSog = true, from = DEPARTURE } = {}) {

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { getMediaPath, listMediaFileNames } from '../../../src/services/media/media-paths';
 import { startTestPhone } from '../../support/test-phone';
-import { DEPARTURE } from './sample-logbook';
+import { DEPARTURE } from './sample-logbook.mts';
 
 /** A phone at DEPARTURE at 09:00 UTC, whose fixes come from emitFix alone. */
 export async function startLogbookPhone(state = {}, host = {}) {
