@@ -14,7 +14,7 @@ import {
   runWithFault,
   startLogbookPhone,
 } from '../logbook/support/logbook-phone';
-import { sailLegs, storeEntitlement } from '../logbook/support/sample-logbook.mts';
+import { insertRows, sailLegs, storeEntitlement } from '../logbook/support/sample-logbook.mts';
 
 const TABLE_NAMES = BACKUP_TABLES.map(({ table }) => getTableName(table));
 /** Holds the signatures of zip records, at which a reader that searches for them would end the file. */
@@ -69,6 +69,31 @@ async function startUsedPhone() {
   const { mob, preferences, voiceRecorder, voyages } = phone.services;
   preferences.units.setValue({ ...preferences.units.getState(), length: 'ft' });
   await addVessel(phone, 'Halcyon');
+  const waypoints = JSON.stringify([{ id: 'race', name: 'Alderney Race', lat: 49.7, lon: -2.1 }]);
+  await insertRows(phone, 'passages', [
+    { id: 'passage', updated_at_ms: 0, name: 'Channel', planned_speed_kn: 5.5, waypoints },
+  ]);
+  await insertRows(phone, 'tide_almanacs', [
+    {
+      id: 'almanac',
+      updated_at_ms: 0,
+      name: 'Dover',
+      time_zone: 'UTC',
+      table_time_zone: 'UTC',
+      extremes: [{ timestampMs: 0, heightM: 6.5, type: 'high' }],
+    },
+  ]);
+  const condition = { kind: 'depth', chartedDepthM: -4.2, draftM: 1.8, marginM: 0.5 };
+  await insertRows(phone, 'tide_gates', [
+    {
+      id: 'gate',
+      updated_at_ms: 0,
+      name: 'Sill',
+      source_reference: { kind: 'almanac', id: 'almanac' },
+      condition,
+      follows_vessel: 1,
+    },
+  ]);
   await voyages.startVoyage('Fowey to St Mawes');
   await sailLegs(phone, [[0.5, 5, 200]]);
   await addPhoto(phone, 'Ærø ⛵', PHOTO_CONTENT);
@@ -90,7 +115,7 @@ beforeAll(async () => {
 test('every table is either backed up or listed as excluded', async () => {
   const { simulator } = await startLogbookPhone();
   const rows = await simulator.executeSql(
-    "select name from sqlite_master where type = 'table' and name not like 'sqlite_%'",
+    "select name from pragma_table_list where type = 'table' and name not like 'sqlite_%'",
   );
   expect([...TABLE_NAMES, ...EXCLUDED_TABLES.map(getTableName)].sort()).toEqual(rows.flat().sort());
   for (const { table } of BACKUP_TABLES) {
@@ -136,6 +161,7 @@ describe('a restore', () => {
     );
 
     const tables = await dumpTables(phone);
+    expect(String(tables.passages)).toContain('Alderney Race');
     expect(await restoreBackup(phone, backupBytes)).toMatchObject({ type: 'restored', hasChanges: false });
     expect(await dumpTables(phone)).toEqual(tables);
     expect(await expectMediaConsistency(phone)).toBe(3);
@@ -224,6 +250,7 @@ describe('changes nothing', () => {
     ['a value of the wrong type', setValue('log_entries', 'occurredAtMs', 'noon'), 'damaged'],
     ['a time out of range', setValue('log_entries', 'occurredAtMs', 1e300), 'damaged'],
     ['an invalid track', setValue('voyage_track_chunks', 'outline', '[1,"x"'), 'damaged'],
+    ['an invalid route', setValue('passages', 'waypoints', [{ lat: 'north' }]), 'damaged'],
     ['a row with no parent', setValue('log_entries', 'voyageId', 'absent'), 'damaged'],
     ['a missing file', (files) => delete files['tables/vessels/0.json'], 'damaged'],
     ['no manifest', (files) => delete files['manifest.json'], 'not a Boat Skipper Toolbox backup'],

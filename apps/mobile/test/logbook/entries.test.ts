@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@skipper/geo';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { armWatch, emitFixesAt } from '../../../../test-support/anchoring';
 import { formatPositionReport } from '../../src/services/logbook/entry-description';
@@ -25,6 +26,9 @@ describe('entries', () => {
       _: [],
       "'": [],
       BENODET: [2],
+      '"a" OR*': [],
+      浜に入: [3],
+      '50%': [1],
       入港: [3],
       'fuel cafe': [],
       ' ': [0, 1, 2, 3],
@@ -32,6 +36,28 @@ describe('entries', () => {
     for (const [searchText, indexes] of Object.entries(cases)) {
       expect(await listTexts(phone, { searchText })).toEqual(indexes.map((index) => texts[index]));
     }
+  });
+
+  test('search equals a scan of every entry', async () => {
+    const phone = await startLogbookPhone();
+    const createTextArbitrary = (maxLength) =>
+      fc.string({ unit: fc.constantFrom(...'ab"( 港😀'), minLength: 1, maxLength });
+    const texts = fc.sample(createTextArbitrary(12), 60);
+    for (const text of texts) await addNote(phone, text);
+    await fc.assert(
+      fc.asyncProperty(createTextArbitrary(5), async (searchText) => {
+        expect(await listTexts(phone, { searchText })).toEqual(
+          texts.filter((text) => searchText.split(' ').every((word) => text.includes(word))),
+        );
+      }),
+    );
+  });
+
+  test('the search index is rebuilt after a migration has dropped its triggers', async () => {
+    const phone = await startLogbookPhone();
+    await phone.simulator.executeSql('drop trigger log_search_insert');
+    await addNote(phone, 'Impeller');
+    expect(await listTexts(phone, { searchText: 'peller' })).toEqual(['Impeller']);
   });
 
   test('an edit updates the search text and updatedAtMs, also after the clock was set back', async () => {
@@ -59,6 +85,9 @@ describe('entries', () => {
     await phone.services.entryEditor.attachMedia({ kind: 'photo', source: 'camera' });
     await phone.restartApp();
     expect(await phone.services.entryEditor.queryDrafts().loadResult()).toMatchObject([{ text: 'Half a sen' }]);
+    await expect(phone.services.entryEditor.attachMedia({ kind: 'photo', source: 'camera' })).rejects.toThrow(
+      'your draft first',
+    );
     expect(await expectMediaConsistency(phone)).toBe(2);
     await phone.services.entryEditor.discardDraft('new');
     expect(await expectMediaConsistency(phone)).toBe(0);

@@ -15,6 +15,7 @@ import { Card } from '../../ui/layout/Card';
 import { Column, Row } from '../../ui/layout/Stack';
 import { ReadoutRow } from '../../ui/text/Readout';
 import { Caption, Text } from '../../ui/text/Text';
+import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { useUnits } from '../../ui/units';
 
 /** The position and the readings of an entry. A snapshot also shows which are missing. */
@@ -29,9 +30,11 @@ export function EntryReadings({ entry }: { entry: LogEntry }): ReactNode {
         <Caption>
           {entry.accuracyM === null ? 'Position' : `Position, ±${units.formatRange(entry.accuracyM).text}`}
         </Caption>
-        <Text size={readouts.length > 0 ? 'title' : 'body'} weight="bold" selectable>
-          {position ? units.formatPosition(position) : 'No position'}
-        </Text>
+        <FontScaleLimit maximum={1.5}>
+          <Text size={readouts.length > 0 ? 'title' : 'body'} weight="bold" selectable>
+            {position ? units.formatPosition(position) : 'No position'}
+          </Text>
+        </FontScaleLimit>
       </Column>
       {fixAgeText ? (
         <Row>

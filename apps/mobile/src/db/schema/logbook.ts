@@ -55,7 +55,7 @@ export const logEntries = sqliteTable(
     title: text().notNull().default(''),
     text: text().notNull().default(''),
     transcript: text().notNull().default(''),
-    /** title, text and transcript after normalizeSearchText. */
+    /** The output of computeSearchText. */
     searchText: text().notNull(),
     lat: real(),
     lon: real(),

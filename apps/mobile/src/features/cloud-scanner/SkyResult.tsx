@@ -14,6 +14,7 @@ import { Column, Row } from '../../ui/layout/Stack';
 import { Icon } from '../../ui/text/Icon';
 import { Readout } from '../../ui/text/Readout';
 import { Caption, Text } from '../../ui/text/Text';
+import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { useTheme } from '../../ui/theme/theme';
 import { SPACING_DP, STROKE_WIDTH_DP } from '../../ui/theme/tokens';
 import { describeLead, describeStormChance, formatProbability, SKY_TYPE_DESCRIPTIONS } from './sky-descriptions';
@@ -86,9 +87,11 @@ export function SkyResult({
         <Row canWrap align="flex-start" justify="space-between">
           <Column gap="none" style={{ flexShrink: 1 }}>
             <Caption>{caption}</Caption>
-            <Text role="heading" aria-level={2} size="title" weight="bold">
-              {name}
-            </Text>
+            <FontScaleLimit maximum={1.4}>
+              <Text role="heading" aria-level={2} size="title" weight="bold">
+                {name}
+              </Text>
+            </FontScaleLimit>
           </Column>
           {probability !== undefined && (
             <Readout

@@ -1,4 +1,3 @@
-import { groups } from 'd3-array';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { ScreenList } from '../../components/screen/ScreenList';
@@ -6,7 +5,7 @@ import { SidePanelLayout } from '../../components/screen/SidePanelLayout';
 import { useLiveQuery } from '../../hooks/use-async-value';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { describeEntryDay } from '../../services/logbook/entry-description';
+import { describeEntryDay, groupByDay } from '../../services/logbook/entry-description';
 import type { LogEntry } from '../../services/logbook/entry-repository';
 import { Banner } from '../../ui/feedback/Banner';
 import { useWindowLayout } from '../../ui/layout/WindowLayout';
@@ -37,7 +36,10 @@ export function EntryList({ voyageId, searchText, header }: EntryListProps): Rea
   const { value: entries, hasFailed } = useLiveQuery(
     useMemo(() => logbook.queryEntries({ voyageId, searchText, limit }), [logbook, voyageId, searchText, limit]),
   );
-  const items = useMemo((): ListItem[] => groups(entries ?? [], describeEntryDay).flat(2), [entries]);
+  const items = useMemo(
+    (): ListItem[] => groupByDay(entries ?? [], describeEntryDay).flatMap((group) => [group.day, ...group.items]),
+    [entries],
+  );
   const [chosenId, setChosenId] = useState<string>();
   const selectedId = isWide ? (entries?.find(({ id }) => id === chosenId) ?? entries?.[0])?.id : undefined;
   const openEntry = useCallback(
@@ -69,7 +71,7 @@ export function EntryList({ voyageId, searchText, header }: EntryListProps): Rea
   const list = (
     <ScreenList
       data={items}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      keyExtractor={(item, index) => (typeof item === 'string' ? `day ${index}` : item.id)}
       getItemType={(item) => typeof item}
       renderItem={renderItem}
       ItemSeparatorComponent={null}

@@ -21,7 +21,7 @@ import { Button, IconButton } from '../../ui/controls/Button';
 import { ListRow } from '../../ui/controls/ListRow';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { InputBox } from '../../ui/fields/InputBox';
-import { Column } from '../../ui/layout/Stack';
+import { Column, Row } from '../../ui/layout/Stack';
 import { SPACING_DP } from '../../ui/theme/tokens';
 import { EntryList } from './EntryList';
 import { useVoyageList } from './use-voyage';
@@ -105,7 +105,7 @@ export function LogbookScreen(): ReactNode {
         <InputBox
           label="Search"
           placeholder="Search"
-          inputMode="search"
+          enterKeyHint="search"
           autoCorrect={false}
           value={searchText}
           onChangeText={setSearchText}
@@ -114,7 +114,7 @@ export function LogbookScreen(): ReactNode {
     </Column>
   );
   const footer = (
-    <>
+    <Row align="stretch" isFlexible>
       <Button
         variant="primary"
         icon={Plus}
@@ -139,7 +139,7 @@ export function LogbookScreen(): ReactNode {
           />
         </>
       )}
-    </>
+    </Row>
   );
   return (
     <Screen

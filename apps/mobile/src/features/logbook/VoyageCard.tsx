@@ -20,6 +20,7 @@ import { useUnits } from '../../ui/units';
 import { useTrackOutline } from './use-voyage';
 
 const SKETCH_SIZE_DP = 68;
+const SKETCH_CHUNK_COUNT = 24;
 const SKETCH_PADDING_DP = 7;
 /** The card's content width from which the sketch fits beside the three readouts. */
 const MINIMUM_SKETCH_LAYOUT_WIDTH_DP = 320;
@@ -27,7 +28,7 @@ const MINIMUM_SKETCH_LAYOUT_WIDTH_DP = 320;
 function TrackSketch({ voyageId }: { voyageId: string }): ReactNode {
   const { colors, fontScale } = useTheme();
   const { contentWidthDp } = useWindowLayout();
-  const outline = useTrackOutline(voyageId);
+  const outline = useTrackOutline(voyageId, SKETCH_CHUNK_COUNT);
   const plotSizeDp = SKETCH_SIZE_DP - 2 * SKETCH_PADDING_DP;
   const plot = useMemo(() => outline && computeTrackPlot(outline, plotSizeDp, plotSizeDp), [outline, plotSizeDp]);
   if (!plot || contentWidthDp < MINIMUM_SKETCH_LAYOUT_WIDTH_DP * fontScale) return null;

@@ -84,7 +84,7 @@ export function VoyageScreen(): ReactNode {
   return (
     <MapScreen
       title="Voyage"
-      subtitle={[voyage?.title, voyage?.vesselName].filter(Boolean).join(' · ')}
+      subtitle={voyage?.title}
       map={<VoyageMap voyageId={voyageId} />}
       sheetHeightDp={SHEET_HEIGHT_DP}
       errorMessage={errorMessage}
@@ -97,7 +97,7 @@ export function VoyageScreen(): ReactNode {
             <RunReadouts run={voyage} />
           </Row>
           <Column gap="none">
-            <Caption>{`Started ${formatDateTime(voyage.startedAtMs, voyage.timeZone)}`}</Caption>
+            <Caption>{`${voyage.vesselName ? `${voyage.vesselName} left` : 'Started'} ${formatDateTime(voyage.startedAtMs, voyage.timeZone)}`}</Caption>
             {voyage.endedAtMs !== null && (
               <Caption>{`Ended ${formatDateTime(voyage.endedAtMs, voyage.timeZone)}`}</Caption>
             )}

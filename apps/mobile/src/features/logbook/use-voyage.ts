@@ -15,8 +15,10 @@ export function useVoyageList(): AsyncValue<Voyage[]> {
 }
 
 /** undefined until the outline of voyageId has loaded. */
-export function useTrackOutline(voyageId: string): TrackSegments | undefined {
+export function useTrackOutline(voyageId: string, maximumChunkCount?: number): TrackSegments | undefined {
   const { voyages } = useServices();
-  const { value, isLoading } = useLiveQuery(useMemo(() => voyages.queryOutline(voyageId), [voyages, voyageId]));
+  const { value, isLoading } = useLiveQuery(
+    useMemo(() => voyages.queryOutline(voyageId, maximumChunkCount), [voyages, voyageId, maximumChunkCount]),
+  );
   return isLoading ? undefined : value;
 }

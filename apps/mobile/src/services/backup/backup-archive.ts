@@ -1,6 +1,5 @@
 import { sum } from 'd3-array';
 import { getTableColumns, getTableName } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { strFromU8 } from 'fflate';
 import * as v from 'valibot';
 import type { FileReader } from '../../platform/file-store';
@@ -17,7 +16,7 @@ import {
   parseUntrusted,
   type JobProgress,
 } from './backup-format';
-import { BACKUP_TABLES, type TableRow } from './backup-tables';
+import { BACKUP_TABLES, type BackupTable, type TableRow } from './backup-tables';
 import { createColumnSchemas } from './table-metadata';
 import { listZipEntries, readZipEntry, type ZipEntry } from './zip-reader';
 
@@ -29,11 +28,11 @@ export interface BackupArchive {
   /** By file name. */
   readonly mediaEntries: ReadonlyMap<string, ZipEntry>;
   readonly tableBytes: number;
-  /** Passes the validated rows of table to onRows, one page at a time. A column that the backup lacks is absent. */
-  readTable(table: SQLiteTable, onRows: (rows: TableRow[]) => unknown): Promise<void>;
+  /** Passes the validated rows of backupTable to onRows, one page at a time. A column that the backup lacks is absent. */
+  readTable(backupTable: BackupTable, onRows: (rows: TableRow[]) => unknown): Promise<void>;
 }
 
-function parsePage(content: unknown, table: SQLiteTable): TableRow[] {
+function parsePage(content: unknown, { table, rowSchema }: BackupTable): TableRow[] {
   const { columns, rows } = v.parse(PAGE_SCHEMA, content);
   const schemasByKey = createColumnSchemas(table);
   const schemas = columns.map((key) => {
@@ -48,6 +47,7 @@ function parsePage(content: unknown, table: SQLiteTable): TableRow[] {
   return rows.map((values) => {
     const row: TableRow = {};
     schemas.forEach(({ key, schema }, index) => (row[key] = v.parse(schema, values[index])));
+    if (rowSchema) v.assert(rowSchema, row);
     return row;
   });
 }
@@ -91,10 +91,10 @@ export async function openBackupArchive(reader: FileReader, progress: JobProgres
     createdAtMs,
     mediaEntries,
     tableBytes: sum([...pagesByTableName.values()].flat(), (entry) => entry.sizeBytes),
-    async readTable(table, onRows) {
-      for (const entry of pagesByTableName.get(getTableName(table)) ?? []) {
+    async readTable(backupTable, onRows) {
+      for (const entry of pagesByTableName.get(getTableName(backupTable.table)) ?? []) {
         const content = await readJson(entry);
-        await onRows(parseUntrusted(() => parsePage(content, table)));
+        await onRows(parseUntrusted(() => parsePage(content, backupTable)));
       }
     },
   };

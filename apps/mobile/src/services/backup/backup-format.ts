@@ -10,6 +10,10 @@ export const PAGE_PATH_PATTERN = /^tables\/(\w+)\/\d+\.json$/;
 
 /** Epoch milliseconds or a duration, within the years that have four digits. */
 export const TIME_SCHEMA = v.pipe(v.number(), v.minValue(-3e13), v.maxValue(2.5e14));
+export const POSITION_SCHEMAS = {
+  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  lon: v.pipe(v.number(), v.minValue(-360), v.maxValue(360)),
+};
 export const MANIFEST_HEADER_SCHEMA = v.object({
   format: v.literal(FORMAT_NAME),
   formatVersion: v.pipe(v.number(), v.minValue(1)),

@@ -1,4 +1,3 @@
-import { isValidPosition } from '@skipper/geo';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import * as v from 'valibot';
 import { anchorAlarms, anchorTrackChunks, anchorWatches } from '../../db/schema/anchor';
@@ -11,10 +10,12 @@ import {
   voyageTrackChunks,
 } from '../../db/schema/logbook';
 import { mobEvents, mobMarks } from '../../db/schema/mob';
+import { passages } from '../../db/schema/passages';
 import { deviceSettings, userSettings } from '../../db/schema/settings';
+import { tideAlmanacs, tideGates } from '../../db/schema/tides';
 import { vessels } from '../../db/schema/vessels';
-import { decodeTrack } from '../location/track-codec';
-import { TIME_SCHEMA } from './backup-format';
+import { computeSearchText } from '../logbook/search-index';
+import { PASSAGE_SCHEMA, TIDE_ALMANAC_SCHEMA, TIDE_GATE_SCHEMA, TRACK_SCHEMA } from './json-column-schemas';
 
 export type TableRow = Record<string, unknown>;
 
@@ -31,7 +32,9 @@ interface MergeRules<Row> {
    * its rows replace the phone's; elsewhere they are ignored. Editing the list must update the parent's updatedAtMs.
    */
   readonly replacesWithParent?: SQLiteTable;
-  /** Adjusts a validated row before the merge. Returning null skips it; throwing refuses the backup. */
+  /** Checks what the column types do not, such as the content of JSON columns. Its output is not used. */
+  readonly rowSchema?: v.GenericSchema;
+  /** Adjusts a validated row before the merge. Returning null skips it. */
   prepareRow?(row: Row, context: RestoreContext): Row | null;
 }
 
@@ -44,13 +47,6 @@ function includeTable<Table extends SQLiteTable>(
   rules: MergeRules<Table['$inferSelect']> = {},
 ): BackupTable {
   return { table, ...rules };
-}
-
-function validateTrack(text: string): string {
-  const points = decodeTrack(text);
-  const isValid = points.every((point) => isValidPosition(point) && v.is(TIME_SCHEMA, point.timestampMs));
-  if (!isValid) throw new RangeError('track must hold valid positions and times');
-  return text;
 }
 
 /**
@@ -69,7 +65,7 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
     prepareRow: (row, { createdAtMs }) =>
       row.armedAtMs === null && row.endedAtMs === null ? null : { ...row, endedAtMs: row.endedAtMs ?? createdAtMs },
   }),
-  includeTable(anchorTrackChunks, { prepareRow: (row) => ({ ...row, points: validateTrack(row.points) }) }),
+  includeTable(anchorTrackChunks, { rowSchema: v.object({ points: TRACK_SCHEMA }) }),
   includeTable(anchorAlarms),
   includeTable(mobEvents, {
     prepareRow: (row, { createdAtMs }) => ({ ...row, recoveredAtMs: row.recoveredAtMs ?? createdAtMs }),
@@ -78,11 +74,12 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
   includeTable(voyages, {
     prepareRow: (row, { createdAtMs }) => ({ ...row, endedAtMs: row.endedAtMs ?? createdAtMs }),
   }),
-  includeTable(voyageTrackChunks, {
-    prepareRow: (row) => ({ ...row, outline: validateTrack(row.outline), points: validateTrack(row.points) }),
-  }),
-  includeTable(logEntries),
+  includeTable(voyageTrackChunks, { rowSchema: v.object({ outline: TRACK_SCHEMA, points: TRACK_SCHEMA }) }),
+  includeTable(logEntries, { prepareRow: (row) => ({ ...row, searchText: computeSearchText(row) }) }),
   includeTable(voiceRecordings),
+  includeTable(tideAlmanacs, { rowSchema: TIDE_ALMANAC_SCHEMA }),
+  includeTable(tideGates, { rowSchema: TIDE_GATE_SCHEMA }),
+  includeTable(passages, { rowSchema: PASSAGE_SCHEMA }),
 ];
 
 /** Caches and the state of this phone. A test requires every table of the database to be here or in BACKUP_TABLES. */

@@ -6,7 +6,6 @@ import { voyages } from '../../db/schema/logbook';
 import { vessels } from '../../db/schema/vessels';
 import { VOYAGE_TOTALS } from '../voyages/track-repository';
 import type { BackupArchive } from './backup-archive';
-import { parseUntrusted } from './backup-format';
 import { BACKUP_TABLES, type RestoreContext, type TableRow } from './backup-tables';
 import { getParentColumn, getPrimaryKeyColumns, sortParentsFirst } from './table-metadata';
 
@@ -47,14 +46,13 @@ export async function mergeTables(orm: Orm, archive: BackupArchive): Promise<Map
     return (row) => parentIds.has(row[key]);
   }
 
-  for (const { table, replacesWithParent, prepareRow } of sortParentsFirst(BACKUP_TABLES)) {
+  for (const backupTable of sortParentsFirst(BACKUP_TABLES)) {
+    const { table, replacesWithParent, prepareRow } = backupTable;
     const isMerged = replacesWithParent ? await clearReplacedRows(table, replacesWithParent) : () => true;
     const writtenKeys = new Set<unknown>();
     writtenKeysByTable.set(table, writtenKeys);
-    await archive.readTable(table, async (rows) => {
-      const preparedRows = prepareRow
-        ? parseUntrusted(() => rows.flatMap<TableRow>((row) => prepareRow(row, context) ?? []))
-        : rows;
+    await archive.readTable(backupTable, async (rows) => {
+      const preparedRows = prepareRow ? rows.flatMap<TableRow>((row) => prepareRow(row, context) ?? []) : rows;
       for (const key of await upsertRows(orm, table, preparedRows.filter(isMerged))) writtenKeys.add(key);
     });
   }

@@ -23,8 +23,8 @@ export interface RestoreSummary {
 /** Validates every row, and returns the media that the rows refer to. */
 async function listMediaNames(archive: BackupArchive): Promise<string[]> {
   const mediaNames = new Set<string>();
-  for (const { table } of BACKUP_TABLES) {
-    await archive.readTable(table, (rows) => {
+  for (const backupTable of BACKUP_TABLES) {
+    await archive.readTable(backupTable, (rows) => {
       for (const { mediaName } of rows) if (typeof mediaName === 'string') mediaNames.add(mediaName);
     });
   }

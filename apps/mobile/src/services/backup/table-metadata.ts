@@ -2,7 +2,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { getTableConfig, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import * as v from 'valibot';
 import { MEDIA_NAME_PATTERN } from '../media/media-paths';
-import { TIME_SCHEMA } from './backup-format';
+import { POSITION_SCHEMAS, TIME_SCHEMA } from './backup-format';
 
 const SCHEMAS_BY_DATA_TYPE: Readonly<Record<string, v.GenericSchema>> = {
   boolean: v.boolean(),
@@ -12,8 +12,7 @@ const SCHEMAS_BY_DATA_TYPE: Readonly<Record<string, v.GenericSchema>> = {
 };
 
 const SCHEMAS_BY_COLUMN_KEY: Readonly<Record<string, v.GenericSchema>> = {
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lon: v.pipe(v.number(), v.minValue(-360), v.maxValue(360)),
+  ...POSITION_SCHEMAS,
   mediaName: v.pipe(v.string(), v.regex(MEDIA_NAME_PATTERN)),
 };
 

@@ -79,6 +79,20 @@ export function describeEntryDay({ occurredAtMs, timeZone }: LogEntry): string {
   return `${formatDateWithYear(occurredAtMs, timeZone)} · ${formatUtcOffset(occurredAtMs, timeZone)}`;
 }
 
+/** Groups consecutive items only: a phone that changes zone and back must not reorder the day's entries. */
+export function groupByDay<Item>(
+  items: readonly Item[],
+  getDay: (item: Item) => string,
+): { day: string; items: Item[] }[] {
+  const days: { day: string; items: Item[] }[] = [];
+  for (const item of items) {
+    const day = getDay(item);
+    if (day !== days.at(-1)?.day) days.push({ day, items: [] });
+    days.at(-1)?.items.push(item);
+  }
+  return days;
+}
+
 export function formatPositionReport(entry: LogEntry, units: UnitFormatter): string {
   return [
     describeEntryPosition(entry, units),

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { LiveQuery, Orm } from '../../db/database';
 import { logDrafts } from '../../db/schema/logbook';
 import type { PickedMedia } from '../../platform/camera';
-import type { CoreServices } from '../create-core-services';
+import type { BaseServices } from '../create-base-services';
 import { getMediaType } from '../media/media-paths';
 import { compressMedia, pickMedia, type PickRequest } from '../media/media-picker';
 import type { MediaStore } from '../media/media-store';
@@ -46,9 +46,9 @@ export interface EntryEditor {
 }
 
 export function createEntryEditor(
-  dependencies: CoreServices & { media: MediaStore; voyages: VoyageService },
+  dependencies: BaseServices & { media: MediaStore; voyages: VoyageService },
 ): EntryEditor {
-  const { database, lifecycle, location, media, persistence, platform, settings, voyages } = dependencies;
+  const { account, database, lifecycle, location, media, persistence, platform, settings, voyages } = dependencies;
   const { camera, clock } = platform;
   const deleteDraft = (orm: Orm, draftId: string): PromiseLike<unknown> =>
     orm.delete(logDrafts).where(eq(logDrafts.id, draftId));
@@ -58,10 +58,14 @@ export function createEntryEditor(
     return orm.insert(logDrafts).values(row).onConflictDoUpdate({ target: logDrafts.id, set: row });
   }
 
+  async function loadDraft(draftId: string): Promise<LogDraft | undefined> {
+    await persistence.flushOperations();
+    return (await database.runQuery((orm) => orm.select().from(logDrafts).where(eq(logDrafts.id, draftId))))[0];
+  }
+
   /** Runs change with the draft as last typed, and afterwards deletes the draft's media if nothing refers to it. */
   async function changeDraft(draftId: string, change: (draft?: LogDraft) => Promise<unknown>): Promise<void> {
-    await persistence.flushOperations();
-    const [draft] = await database.runQuery((orm) => orm.select().from(logDrafts).where(eq(logDrafts.id, draftId)));
+    const draft = await loadDraft(draftId);
     await media.changeMedia([draft?.mediaName ?? null], () => change(draft));
   }
 
@@ -106,12 +110,18 @@ export function createEntryEditor(
     await deleteDraft(orm, draftId);
   }
 
-  lifecycle.runTask('getPendingMedia', () => settings.loaded.then(camera.getPendingMedia).then(attachPickedMedia));
+  // Android may end the process while the camera app is open. The picture then arrives at the next start.
+  lifecycle.runTask('getPendingMedia', async () => {
+    const pickedMedia = await settings.loaded.then(camera.getPendingMedia);
+    if (!pickedMedia || !account.store.getState().isPremium || (await loadDraft(NEW_ENTRY_DRAFT_ID))?.mediaName) return;
+    await attachPickedMedia(pickedMedia);
+  });
   return {
     queryDrafts: () => database.createLiveQuery([logDrafts], (orm) => orm.select().from(logDrafts)),
     updateDraft: (draftId, changes) =>
       persistence.saveState(`draft:${draftId}`, 'draft', (orm) => writeDraft(orm, draftId, changes)),
     async attachMedia(request) {
+      if ((await loadDraft(NEW_ENTRY_DRAFT_ID))?.mediaName) throw new InputError('Save or discard your draft first.');
       await media.requireFreeSpace(ESTIMATED_MEDIA_BYTES[request.kind]);
       return attachPickedMedia(await pickMedia(dependencies, request));
     },

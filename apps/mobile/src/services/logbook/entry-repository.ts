@@ -1,4 +1,4 @@
-import { MINUTE_MS, normalizeSearchText } from '@skipper/geo';
+import { MINUTE_MS } from '@skipper/geo';
 import { and, desc, eq, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Orm } from '../../db/database';
@@ -7,6 +7,7 @@ import type { Clock } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
 import type { LiveFix } from '../location/fix-filter';
 import { computeAgeMs, getInstant } from '../runtime/time';
+import { computeSearchText, createSearchConditions } from './search-index';
 
 export type LogEntry = typeof logEntries.$inferSelect;
 export type NewLogEntry = Omit<typeof logEntries.$inferInsert, 'searchText'>;
@@ -20,7 +21,6 @@ export interface EntryFilter {
   readonly limit: number;
 }
 
-const MAXIMUM_SEARCH_WORD_COUNT = 20;
 /** Orders the entries that share one occurredAtMs. Every index ends with it. */
 const INSERTION_ORDER = sql`${logEntries}.rowid`;
 
@@ -40,10 +40,6 @@ export function createEntry({ clock, device }: Pick<Platform, 'clock' | 'device'
   const timeMs = clock.getTimeMs();
   const times = { occurredAtMs: timeMs, createdAtMs: timeMs, updatedAtMs: timeMs };
   return { id: device.createUuid(), timeZone: clock.getTimeZone(), ...times, ...values };
-}
-
-function computeSearchText({ title, text, transcript }: Partial<NewLogEntry>): string {
-  return normalizeSearchText([title, text, transcript].filter(Boolean).join('\n'));
 }
 
 /** The voyage that was open at timeMs. A typed time has no seconds, so the voyage's whole first minute counts. */
@@ -87,9 +83,8 @@ export async function updateEntry(
 }
 
 /** Most recent first. */
-export function selectEntries(orm: Orm, { voyageId, searchText, limit }: EntryFilter): PromiseLike<LogEntry[]> {
-  const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean).slice(0, MAXIMUM_SEARCH_WORD_COUNT);
-  const conditions = words.map((word) => sql`instr(${logEntries.searchText}, ${word})`);
+export async function selectEntries(orm: Orm, { voyageId, searchText, limit }: EntryFilter): Promise<LogEntry[]> {
+  const conditions = await createSearchConditions(orm, searchText);
   if (voyageId !== null) conditions.push(eq(logEntries.voyageId, voyageId));
   return orm
     .select()

@@ -8,6 +8,7 @@ import type { MediaStore } from '../media/media-store';
 import { exportFile } from '../storage/export-file';
 import { ENTRY_TYPE_NAMES } from './entry-description';
 import { selectEntries, selectEntry, updateEntry, type EntryFilter, type LogEntry } from './entry-repository';
+import { ensureSearchIndex } from './search-index';
 
 export interface LogbookService {
   queryEntries(filter: EntryFilter): LiveQuery<LogEntry[]>;
@@ -29,8 +30,9 @@ export async function deleteEntries(orm: Orm, condition: SQL): Promise<void> {
 }
 
 export function createLogbookService(dependencies: CoreServices & { media: MediaStore }): LogbookService {
-  const { database, media, persistence, platform } = dependencies;
+  const { database, lifecycle, media, persistence, platform, settings } = dependencies;
   const { clock, fileStore } = platform;
+  lifecycle.runTask('ensureSearchIndex', () => settings.loaded.then(() => database.runTransaction(ensureSearchIndex)));
   return {
     queryEntries: (filter) => database.createLiveQuery([logEntries], (orm) => selectEntries(orm, filter)),
     queryEntry: (entryId) => database.createLiveQuery([logEntries], (orm) => selectEntry(orm, entryId)),

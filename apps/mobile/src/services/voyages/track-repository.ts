@@ -1,5 +1,5 @@
 import { interpolateGreatCircle, MINUTE_MS, projectToLocalPlane, type Position } from '@skipper/geo';
-import { and, asc, desc, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import simplify from 'simplify-js';
 import type { Orm } from '../../db/database';
@@ -70,13 +70,30 @@ export async function saveVoyageChunk(orm: Orm, clock: Clock, chunk: TrackChunk)
     .where(isVoyage);
 }
 
-export async function selectTrackOutline(orm: Orm, voyageId: string): Promise<TrackSegments> {
+/** A track with more than maximumChunkCount chunks is sampled evenly, keeping the first and the last. */
+export async function selectTrackOutline(
+  orm: Orm,
+  voyageId: string,
+  maximumChunkCount?: number,
+): Promise<TrackSegments> {
   const { startsSegment, outline, startMs } = voyageTrackChunks;
+  const conditions = [eq(voyageTrackChunks.voyageId, voyageId)];
+  if (maximumChunkCount !== undefined) {
+    const keys = await orm.select({ startMs }).from(voyageTrackChunks).where(conditions[0]).orderBy(startMs);
+    const stride = Math.ceil(keys.length / maximumChunkCount);
+    const sampledKeys = keys.filter((_, index) => index % stride === 0 || index === keys.length - 1);
+    conditions.push(
+      inArray(
+        startMs,
+        sampledKeys.map((key) => key.startMs),
+      ),
+    );
+  }
   return joinChunks(
     await orm
       .select({ startsSegment, points: outline })
       .from(voyageTrackChunks)
-      .where(eq(voyageTrackChunks.voyageId, voyageId))
+      .where(and(...conditions))
       .orderBy(startMs),
   );
 }

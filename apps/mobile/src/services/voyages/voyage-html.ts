@@ -1,6 +1,6 @@
 import { formatClockTime, formatStopwatch, METERS_PER_NM, NM_PER_DISTANCE_UNIT } from '@skipper/geo';
 import { fromByteArray } from 'base64-js';
-import { groups, tickStep } from 'd3-array';
+import { tickStep } from 'd3-array';
 import { formatDateTime } from '../../format/date-time';
 import { createQuantity, type UnitFormatter } from '../../format/unit-formatter';
 import {
@@ -8,6 +8,7 @@ import {
   describeEntryPosition,
   describeEntryReadings,
   ENTRY_TYPE_NAMES,
+  groupByDay,
 } from '../logbook/entry-description';
 import type { LogEntry } from '../logbook/entry-repository';
 import type { Vessel } from '../vessels/vessel-service';
@@ -17,6 +18,8 @@ import { listRunReadings } from './voyage-description';
 import type { Voyage } from './voyage-service';
 
 const PLOT = { width: 680, height: 300, padding: 40 };
+/** A longer entry may continue on the next page. */
+const MAXIMUM_UNBROKEN_TEXT_LENGTH = 600;
 /** The colours are for paper, and independent of the app's themes. */
 const STYLE_SHEET = `
 @page { size: A4; margin: 14mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif } }
@@ -31,7 +34,7 @@ svg { display: block; width: 100%; background: #eaf4fa; border-radius: 2mm; font
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
 thead { break-after: avoid }
 th { padding: 6mm 0 1.5mm; border-bottom: 1pt solid #0a2538; color: #00547e; font-size: 12pt; text-align: left }
-tr { break-inside: avoid }
+tr:not(.long) { break-inside: avoid }
 td { padding: 1.8mm 3mm 1.8mm 0; border-bottom: 0.5pt solid #c5d1da; vertical-align: top }
 td p { white-space: pre-wrap }
 td:last-child { padding-right: 0; font-size: 9pt }
@@ -80,10 +83,12 @@ export function formatEntryRow(entry: LogEntry, thumbnailBytes: Uint8Array | nul
     ],
     [
       formatElement('p', describeEntryPosition(entry, units) ?? 'No position'),
-      formatElement('small', describeEntryReadings(entry, units)),
+      // A line breaks between two readings only.
+      formatElement('small', describeEntryReadings(entry, units).replace(/([^·]) /g, '$1\u00a0')),
     ],
   ];
-  return `<tr>${cells.map((parts) => `<td>${parts.join('')}</td>`).join('')}</tr>\n`;
+  const isLong = text.length + transcript.length > MAXIMUM_UNBROKEN_TEXT_LENGTH;
+  return `<tr${isLong ? ' class="long"' : ''}>${cells.map((parts) => `<td>${parts.join('')}</td>`).join('')}</tr>\n`;
 }
 
 /** A self-contained document for A4 paper. Each of rows holds the results of describeEntryDay and formatEntryRow. */
@@ -108,8 +113,8 @@ export function formatVoyageHtml(
     ...listRunReadings(voyage, units),
     { label: 'Entries', quantity: createQuantity(String(rows.length)) },
   ];
-  const dayTables = groups(rows, ({ day }) => day).map(
-    ([day, dayRows]) => `<table><col style="width:15mm"><col><col style="width:58mm">
+  const dayTables = groupByDay(rows, ({ day }) => day).map(
+    ({ day, items: dayRows }) => `<table><col style="width:15mm"><col><col style="width:58mm">
 <thead><tr><th colspan="3">${escapeHtml(day)}</th></tr></thead><tbody>${dayRows.map(({ html }) => html).join('')}</tbody></table>`,
   );
   return `<!doctype html><html><head><meta charset="utf-8">

@@ -22,7 +22,7 @@ export interface VoyageService extends VoyageOptions {
   /** Most recent first. */
   queryVoyages(): LiveQuery<Voyage[]>;
   queryVoyage(voyageId: string): LiveQuery<Voyage | null>;
-  queryOutline(voyageId: string): LiveQuery<TrackSegments>;
+  queryOutline(voyageId: string, maximumChunkCount?: number): LiveQuery<TrackSegments>;
   /** Returns the voyage's id. An empty title becomes the date. */
   startVoyage(title: string): Promise<string>;
   /** Saves in the background. */
@@ -88,8 +88,8 @@ export function createVoyageService(dependencies: BaseServices & { media: MediaS
         [voyages],
         async (orm) => (await orm.select().from(voyages).where(eq(voyages.id, voyageId)))[0] ?? null,
       ),
-    queryOutline: (voyageId) =>
-      database.createLiveQuery([voyageTrackChunks], (orm) => selectTrackOutline(orm, voyageId)),
+    queryOutline: (voyageId, maximumChunkCount) =>
+      database.createLiveQuery([voyageTrackChunks], (orm) => selectTrackOutline(orm, voyageId, maximumChunkCount)),
     async startVoyage(title) {
       const needsLocation = options.recordsTrack.getState() || options.writesHourlyEntries.getState();
       if (needsLocation && (await permissions.requestPermission('location')))
