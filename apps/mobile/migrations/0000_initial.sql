@@ -37,6 +37,92 @@ CREATE TABLE `anchor_watches` (
 );
 --> statement-breakpoint
 CREATE INDEX `anchor_watches_ended_at` ON `anchor_watches` (`ended_at_ms`);--> statement-breakpoint
+CREATE TABLE `log_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`text` text,
+	`transcript` text,
+	`occurred_at_ms` integer,
+	`media_name` text,
+	`duration_ms` integer
+);
+--> statement-breakpoint
+CREATE TABLE `log_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`voyage_id` text,
+	`type` text NOT NULL,
+	`occurred_at_ms` integer NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	`time_zone` text NOT NULL,
+	`title` text DEFAULT '' NOT NULL,
+	`text` text DEFAULT '' NOT NULL,
+	`transcript` text DEFAULT '' NOT NULL,
+	`search_text` text NOT NULL,
+	`lat` real,
+	`lon` real,
+	`accuracy_m` real,
+	`fix_age_ms` integer,
+	`cog_deg` real,
+	`sog_kn` real,
+	`heading_deg` real,
+	`pressure_hpa` real,
+	`distance_run_nm` real,
+	`depth_m` real,
+	`wind_speed_kn` real,
+	`wind_direction_deg` real,
+	`media_name` text,
+	`duration_ms` integer,
+	`waveform` text,
+	FOREIGN KEY (`voyage_id`) REFERENCES `voyages`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `log_entries_occurred_at` ON `log_entries` (`occurred_at_ms`);--> statement-breakpoint
+CREATE INDEX `log_entries_voyage` ON `log_entries` (`voyage_id`,`occurred_at_ms`);--> statement-breakpoint
+CREATE INDEX `log_entries_media` ON `log_entries` (`media_name`);--> statement-breakpoint
+CREATE TABLE `pending_media` (
+	`media_name` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `voice_recordings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`recorded_at_ms` integer NOT NULL,
+	`lat` real,
+	`lon` real,
+	`media_name` text,
+	`duration_ms` integer NOT NULL,
+	`waveform` text NOT NULL,
+	`transcript` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `voyage_track_chunks` (
+	`voyage_id` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`starts_segment` integer NOT NULL,
+	`distance_nm` real NOT NULL,
+	`under_way_ms` integer NOT NULL,
+	`outline` text NOT NULL,
+	`points` text NOT NULL,
+	PRIMARY KEY(`voyage_id`, `start_ms`),
+	FOREIGN KEY (`voyage_id`) REFERENCES `voyages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `voyages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`title` text NOT NULL,
+	`vessel_id` text,
+	`vessel_name` text,
+	`time_zone` text NOT NULL,
+	`started_at_ms` integer NOT NULL,
+	`ended_at_ms` integer,
+	`distance_nm` real DEFAULT 0 NOT NULL,
+	`under_way_ms` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `voyages_started_at` ON `voyages` (`started_at_ms`);--> statement-breakpoint
 CREATE TABLE `mob_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at_ms` integer NOT NULL,
