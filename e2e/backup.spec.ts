@@ -37,11 +37,14 @@ test('a free user moves a season to a phone of the other platform, offline', asy
   await phone.tapButtons('Anchor Alarm');
   await expect(phone.getButton('Drop anchor here')).toBeVisible();
   await phone.tapButtons('Back', 'Logbook');
-  for (const text of ['1502 entries', '42 voyages', 'Written on the new phone']) await expect(phone.getText(text)).toBeVisible();
+  for (const text of ['1502 entries', '42 voyages', 'Written on the new phone'])
+    await expect(phone.getText(text)).toBeVisible();
 
   const rows = await phone.simulator.executeSql('select media_name from log_entries where media_name not null');
   const widths = await phone.page.evaluate(async (mediaNames) => {
-    const responses = await Promise.all(mediaNames.map((name) => caches.match(`/${encodeURIComponent(`documents/media/${name}`)}`)));
+    const responses = await Promise.all(
+      mediaNames.map((name) => caches.match(`/${encodeURIComponent(`documents/media/${name}`)}`)),
+    );
     return Promise.all(responses.map(async (response) => (await createImageBitmap(await response.blob())).width));
   }, rows.flat());
   expect(widths).toEqual(Array(300).fill(128));

@@ -2,10 +2,15 @@ import { storeEntitlement } from '../apps/mobile/test/logbook/support/sample-log
 import { createPhotoFile } from '../apps/mobile/test/logbook/support/sample-media.mts';
 import { expect, test } from './support/fixtures';
 
-test('the bundled model turns a photo into a log entry offline, with the photo only for Premium', async ({ openPhone }) => {
+test('the bundled model turns a photo into a log entry offline, with the photo only for Premium', async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ state: { isOnline: false } });
   await phone.tapButtons('Cloud Scanner');
-  await phone.pickFile('Take photo', createPhotoFile(() => [3, 3, 5]));
+  await phone.pickFile(
+    'Take photo',
+    createPhotoFile(() => [3, 3, 5]),
+  );
   await expect(phone.getText('Too dark')).toBeVisible();
   await phone.pickFile('Choose photo', { ...createPhotoFile(), buffer: Buffer.from('not a photo') });
   await expect(phone.getText('Couldn’t read this file')).toBeVisible();

@@ -1,10 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import { DEPARTURE, insertSeason, sailLegs, storeEntitlement } from '../apps/mobile/test/logbook/support/sample-logbook.mts';
+import {
+  DEPARTURE,
+  insertSeason,
+  simulateLegs,
+  storeEntitlement,
+} from '../apps/mobile/test/logbook/support/sample-logbook.mts';
 import { createPhotoFile, downloadFile, insertPhotos } from '../apps/mobile/test/logbook/support/sample-media.mts';
 import { expect, test } from './support/fixtures';
 import { armAlarm, emitFixesAt } from './support/test-boat';
 
-test('the first entry survives an alarm, MOB and a restart as a draft, and is then edited and deleted', async ({ openPhone }) => {
+test('the first entry survives an alarm, MOB and a restart as a draft, and is then edited and deleted', async ({
+  openPhone,
+}) => {
   const phone = await openPhone();
   await phone.tapButtons('Logbook');
   await expect(phone.getText('Your log starts here')).toBeVisible();
@@ -33,18 +40,30 @@ test('the first entry survives an alarm, MOB and a restart as a draft, and is th
   await expect(phone.getButton('Continue draft')).toBeHidden();
 });
 
-test('a day with a stop at anchor is one voyage of 32 nm, with a backdated entry on its track', async ({ openPhone }) => {
+test('a day with a stop at anchor is one voyage of 32 nm, with a backdated entry on its track', async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ time: '2027-06-09T08:00:00Z', state: { isOnline: false } });
   await phone.simulator.emitFix({ ...DEPARTURE, accuracyM: 5 });
   await phone.tapButtons('Logbook', 'Start voyage');
   await phone.fillFields({ Name: 'Fowey to St Mawes' });
   await phone.tapButtons('Start voyage');
   await expect(phone.getText('Voyage started')).toBeVisible();
-  const anchorage = await sailLegs(phone, [[4, 5, 180], [2, 0, 0]]);
+  const anchorage = await simulateLegs(phone, [
+    [4, 5, 180],
+    [2, 0, 0],
+  ]);
   await phone.tapButtons('Add entry');
   await phone.fillFields({ 'Entry text': 'Reefed', 'Entry time': '11:20' });
   await phone.tapButtons('Save');
-  await sailLegs(phone, [[1, 0, 0], [2, 6, 270]], anchorage);
+  await simulateLegs(
+    phone,
+    [
+      [1, 0, 0],
+      [2, 6, 270],
+    ],
+    anchorage,
+  );
   await phone.fillFields({ Search: 'reefed' });
   await expect(phone.getButton('Entry at 11:20, Reefed, 50°00.34′N 004°36.00′W')).toBeVisible();
 
@@ -54,7 +73,9 @@ test('a day with a stop at anchor is one voyage of 32 nm, with a backdated entry
   }
   await phone.tapButtons('Export');
   const html = await readFile(await downloadFile(phone, 'PDF'), 'utf8');
-  expect(html.match(/(?<=>)\d\d:\d\d(?=<)/g).join(' ')).toBe('09:00 10:00 11:00 11:20 12:00 13:00 14:00 15:00 16:00 17:00 18:00 18:00');
+  expect(html.match(/(?<=>)\d\d:\d\d(?=<)/g).join(' ')).toBe(
+    '09:00 10:00 11:00 11:20 12:00 13:00 14:00 15:00 16:00 17:00 18:00 18:00',
+  );
   await phone.tapButtons('Back', 'Delete voyage', 'Keep entries', 'Confirm');
   await expect(phone.getText('12 entries')).toBeVisible();
 });
@@ -76,10 +97,14 @@ test('a season is searched, filtered and printed with its photos by a free user'
   await page.setContent(await readFile(await downloadFile(phone, 'PDF'), 'utf8'));
   await expect(page.locator('tbody tr')).toHaveCount(35);
   await expect(page.locator('tbody tr').last()).toContainText('Ærø <2 m & shoaling');
-  expect(await page.locator('img').evaluateAll((images) => images.map((image) => image.naturalWidth))).toEqual(Array(7).fill(128));
+  expect(await page.locator('img').evaluateAll((images) => images.map((image) => image.naturalWidth))).toEqual(
+    Array(7).fill(128),
+  );
 });
 
-test('adding a photo needs Premium, and it still opens after Premium lapses and waits for a tap at night', async ({ openPhone }) => {
+test('adding a photo needs Premium, and it still opens after Premium lapses and waits for a tap at night', async ({
+  openPhone,
+}) => {
   const phone = await openPhone();
   await phone.tapButtons('Logbook', 'Add first entry', 'Take photo');
   await expect(phone.getButton('Buy Premium')).toBeVisible();
@@ -102,7 +127,9 @@ test('adding a photo needs Premium, and it still opens after Premium lapses and 
 });
 
 test('a snapshot takes one tap, and a voice note is kept until it can be transcribed', async ({ openPhone }) => {
-  const phone = await openPhone({ state: { permissions: { location: true }, transcription: { failure: 'unsupported' } } });
+  const phone = await openPhone({
+    state: { permissions: { location: true }, transcription: { failure: 'unsupported' } },
+  });
   await phone.simulator.emitFix({ lat: 50, lon: -2, accuracyM: 4, cogDeg: 212, sogKn: 4.8 });
   await phone.tapButtons('Snapshot');
   await expect(phone.getReadout('Pressure, 1013 hectopascals')).toBeVisible();
@@ -123,5 +150,6 @@ test('a snapshot takes one tap, and a voice note is kept until it can be transcr
   await expect(phone.getField('Transcript')).toHaveValue('Shook out the reef');
   await phone.fillFields({ Transcript: 'Shook out both reefs' });
   await phone.tapButtons('Save', 'Open logbook');
-  for (const text of ['2 entries', 'Shook out both reefs', 'Noon position']) await expect(phone.getText(text)).toBeVisible();
+  for (const text of ['2 entries', 'Shook out both reefs', 'Noon position'])
+    await expect(phone.getText(text)).toBeVisible();
 });

@@ -14,7 +14,7 @@ import {
   runWithFault,
   startLogbookPhone,
 } from '../logbook/support/logbook-phone';
-import { insertRows, sailLegs, storeEntitlement } from '../logbook/support/sample-logbook.mts';
+import { insertRows, simulateLegs, storeEntitlement } from '../logbook/support/sample-logbook.mts';
 
 const TABLE_NAMES = BACKUP_TABLES.map(({ table }) => getTableName(table));
 /** Holds the signatures of zip records, at which a reader that searches for them would end the file. */
@@ -33,7 +33,7 @@ async function restoreBackup(phone, bytes) {
   return backup.store.getState().result;
 }
 
-async function dumpTables({ simulator }) {
+async function readTables({ simulator }) {
   return Object.fromEntries(
     await Promise.all(
       TABLE_NAMES.map(async (name) => [name, await simulator.executeSql(`select * from ${name} order by 1, 2`)]),
@@ -95,7 +95,7 @@ async function startUsedPhone() {
     },
   ]);
   await voyages.startVoyage('Fowey to St Mawes');
-  await sailLegs(phone, [[0.5, 5, 200]]);
+  await simulateLegs(phone, [[0.5, 5, 200]]);
   await addPhoto(phone, 'Ærø ⛵', PHOTO_CONTENT);
   await voiceRecorder.startRecording();
   await phone.simulator.advanceTime(100);
@@ -160,15 +160,15 @@ describe('a restore', () => {
       PHOTO_CONTENT,
     );
 
-    const tables = await dumpTables(phone);
+    const tables = await readTables(phone);
     expect(String(tables.passages)).toContain('Alderney Race');
     expect(await restoreBackup(phone, backupBytes)).toMatchObject({ type: 'restored', hasChanges: false });
-    expect(await dumpTables(phone)).toEqual(tables);
+    expect(await readTables(phone)).toEqual(tables);
     expect(await expectMediaConsistency(phone)).toBe(3);
 
     const thirdPhone = await startLogbookPhone();
     await restoreBackup(thirdPhone, await createBackup(phone));
-    expect(await dumpTables(thirdPhone)).toEqual(tables);
+    expect(await readTables(thirdPhone)).toEqual(tables);
   });
 
   test.each([
@@ -186,7 +186,7 @@ describe('a restore', () => {
         select 'second', 0, id, 1, 0, 0 from mob_events`);
       await restoreBackup(phone, backupBytes);
       expect((await listEntries(phone)).find(({ type }) => type === 'photo').text).toBe(expectedText);
-      expect((await dumpTables(phone)).mob_marks).toHaveLength(expectedMarkCount);
+      expect((await readTables(phone)).mob_marks).toHaveLength(expectedMarkCount);
     },
   );
 
@@ -223,9 +223,9 @@ describe('changes nothing', () => {
   async function expectNoChange(task) {
     const phone = await startLogbookPhone();
     await addPhoto(phone, 'mine');
-    const tables = await dumpTables(phone);
+    const tables = await readTables(phone);
     const result = await task(phone);
-    expect(await dumpTables(phone)).toEqual(tables);
+    expect(await readTables(phone)).toEqual(tables);
     expect(await expectMediaConsistency(phone)).toBe(2);
     return result;
   }
@@ -289,9 +289,9 @@ describe('changes nothing', () => {
 describe('restores all or nothing', () => {
   async function loadOutcomes() {
     const phone = await startLogbookPhone();
-    const emptyTables = await dumpTables(phone);
+    const emptyTables = await readTables(phone);
     await restoreBackup(phone, backupBytes);
-    return [emptyTables, await dumpTables(phone)];
+    return [emptyTables, await readTables(phone)];
   }
 
   test('with any one bit flipped', async () => {
@@ -302,7 +302,7 @@ describe('restores all or nothing', () => {
         const bytes = backupBytes.slice();
         bytes[bitIndex >> 3] ^= 1 << (bitIndex & 7);
         const { type } = await restoreBackup(phone, bytes);
-        expect(await dumpTables(phone)).toEqual(type === 'restored' ? restoredTables : emptyTables);
+        expect(await readTables(phone)).toEqual(type === 'restored' ? restoredTables : emptyTables);
         await expectMediaConsistency(phone);
         expect(phone.loggedErrors).toEqual([]);
       }),
@@ -313,12 +313,12 @@ describe('restores all or nothing', () => {
   test('when the process ends at any platform call', async () => {
     const phone = await startLogbookPhone();
     await addPhoto(phone, 'mine');
-    const initialTables = await dumpTables(phone);
+    const initialTables = await readTables(phone);
     const observedTables = [];
     for (let [callIndex, isDone] = [0, false]; !isDone; callIndex++) {
       isDone = !(await runWithFault(phone, 'termination', callIndex, () => restoreBackup(phone, backupBytes)))
         .hasFaultOccurred;
-      observedTables.push(await dumpTables(phone));
+      observedTables.push(await readTables(phone));
       expect(await listEntries(phone, { searchText: 'mine' })).toHaveLength(1);
       if ((await expectMediaConsistency(phone)) === 2) continue;
       // The restore is reverted, so that the next attempt makes the same calls.

@@ -49,21 +49,21 @@ test.each([
   {
     stopCause: 'alarm',
     durationMs: 12_000,
-    interruptRecording: (phone) => armWatch(phone).then(() => emitFixesAt(phone, 80)),
+    triggerInterruption: (phone) => armWatch(phone).then(() => emitFixesAt(phone, 80)),
   },
   {
     stopCause: 'background',
     durationMs: 12_000,
-    interruptRecording: (phone) => phone.simulator.setAppState('background'),
+    triggerInterruption: (phone) => phone.simulator.setAppState('background'),
   },
   {
     stopCause: 'system',
     durationMs: 10 * MINUTE_MS,
-    interruptRecording: (phone) => phone.simulator.advanceTime(11 * MINUTE_MS),
+    triggerInterruption: (phone) => phone.simulator.advanceTime(11 * MINUTE_MS),
   },
-])('stopCause=$stopCause ends the recording and keeps it', async ({ stopCause, durationMs, interruptRecording }) => {
+])('stopCause=$stopCause ends the recording and keeps it', async ({ stopCause, durationMs, triggerInterruption }) => {
   const phone = await startRecording();
-  await interruptRecording(phone);
+  await triggerInterruption(phone);
   expect(await listRecordings(phone)).toMatchObject([{ durationMs, waveform: expect.stringMatching(/^\d{40}$/) }]);
   expect(phone.services.voiceRecorder.store.getState()).toMatchObject({ phase: 'idle', stopCause });
 });

@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { advanceOdometer, measureFinalRun, sumRuns } from '../../src/services/voyages/odometer';
 import { filterTrackFix } from '../../src/services/voyages/track-filter';
 import { addNote, addPhoto, expectMediaConsistency, listEntries, startLogbookPhone } from './support/logbook-phone';
-import { DEPARTURE, sailLegs } from './support/sample-logbook.mts';
+import { DEPARTURE, simulateLegs } from './support/sample-logbook.mts';
 
 /** Fixes along legs of [hours, knots, course], each displaced by up to noiseM. */
 function generateFixes(legs, { stepS = 2, noiseM = 0, hasSog = true, from = DEPARTURE } = {}) {
@@ -107,11 +107,11 @@ describe('voyages', () => {
   test('a day with a stop at anchor is logged in the background and through a restart', async () => {
     const { phone, voyageId, loadVoyage } = await startVoyage();
     await phone.simulator.setAppState('background');
-    const position = await sailLegs(phone, DAY_LEGS.slice(0, 2));
+    const position = await simulateLegs(phone, DAY_LEGS.slice(0, 2));
     await phone.restartApp();
     await addNote(phone, 'Reefed', '2027-06-09T11:24Z');
     await addNote(phone, 'Took on water', '2027-06-09T08:00Z');
-    await sailLegs(phone, DAY_LEGS.slice(2), position);
+    await simulateLegs(phone, DAY_LEGS.slice(2), position);
     await phone.services.voyages.endVoyage();
 
     expect(await loadVoyage()).toMatchObject({
@@ -136,7 +136,7 @@ describe('voyages', () => {
   test('an hourly entry averages SOG and COG, and every point of several chunks is exported once', async () => {
     const { phone, exportText } = await startVoyage();
     const legs = Array.from({ length: 400 }, (_, index) => (index % 2 ? [1 / 360, 4, 350] : [1 / 360, 8, 5]));
-    await sailLegs(phone, legs, DEPARTURE, 10_000);
+    await simulateLegs(phone, legs, DEPARTURE, 10_000);
     const [, entry] = await listEntries(phone);
     expect(entry).toMatchObject({ sogKn: 6, cogDeg: expect.closeTo(0, 0) });
     const [{ segments }] = parseGpx(await exportText('gpx')).tracks;
@@ -145,9 +145,9 @@ describe('voyages', () => {
 
   test('a gap in the fixes splits the track, and gives a backdated entry no position', async () => {
     const { phone, exportText } = await startVoyage();
-    const position = await sailLegs(phone, [[0.5, 5, 180]]);
+    const position = await simulateLegs(phone, [[0.5, 5, 180]]);
     await phone.simulator.advanceTime(HOUR_MS);
-    await sailLegs(phone, [[0.5, 5, 180]], position);
+    await simulateLegs(phone, [[0.5, 5, 180]], position);
     await addNote(phone, 'In the gap', '2027-06-09T10:05Z');
     expect(await listEntries(phone, { searchText: 'gap' })).toMatchObject([{ lat: null, lon: null }]);
     expect(parseGpx(await exportText('gpx')).tracks[0].segments.map((points) => points.length)).toEqual([4, 3]);
@@ -157,7 +157,7 @@ describe('voyages', () => {
     const { phone, loadVoyage } = await startVoyage();
     phone.services.voyages.recordsTrack.setValue(false);
     phone.services.voyages.writesHourlyEntries.setValue(false);
-    await sailLegs(phone, [[1.5, 5, 180]]);
+    await simulateLegs(phone, [[1.5, 5, 180]]);
     expect(await loadVoyage()).toMatchObject({ distanceNm: 0, endedAtMs: null });
     expect(await listEntries(phone)).toMatchObject([{ title: 'Voyage started' }]);
     expect(phone.hardware.gps.getMode().backgroundSession).toBeNull();
@@ -171,7 +171,7 @@ describe('voyages', () => {
     'deleteVoyage with entryPolicy=$entryPolicy leaves $entryCount entries',
     async ({ entryPolicy, entryCount, fileCount }) => {
       const { phone, voyageId } = await startVoyage();
-      await sailLegs(phone, [[0.5, 5, 180]]);
+      await simulateLegs(phone, [[0.5, 5, 180]]);
       await addPhoto(phone, 'Headland');
       await phone.services.voyages.deleteVoyage(voyageId, entryPolicy);
       expect(await listEntries(phone)).toMatchObject(Array(entryCount).fill({ voyageId: null }));
@@ -183,7 +183,7 @@ describe('voyages', () => {
   test('user text stays text in HTML, GPX and CSV', async () => {
     const title = '</trkseg><script>&';
     const { phone, exportText } = await startVoyage(title);
-    await sailLegs(phone, [[0.5, 5, 180]]);
+    await simulateLegs(phone, [[0.5, 5, 180]]);
     const texts = ['Ærø <2 m & shoaling', '=1+1', '@SUM(A1)\n"second", line', '-2 m'];
     for (const text of texts) await addNote(phone, text);
 

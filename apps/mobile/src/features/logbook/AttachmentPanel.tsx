@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTools } from '../../components/tools/use-tools';
-import { useAction } from '../../hooks/use-action';
+import type { useAction } from '../../hooks/use-action';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import { useIsPremium } from '../../hooks/use-premium';
 import { useServices } from '../../hooks/use-services';

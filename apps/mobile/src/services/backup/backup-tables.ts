@@ -14,6 +14,7 @@ import { passages } from '../../db/schema/passages';
 import { deviceSettings, userSettings } from '../../db/schema/settings';
 import { tideAlmanacs, tideGates } from '../../db/schema/tides';
 import { vessels } from '../../db/schema/vessels';
+import { forecastCache, gribFiles, pressureReadings } from '../../db/schema/weather';
 import { computeSearchText } from '../logbook/search-index';
 import { PASSAGE_SCHEMA, TIDE_ALMANAC_SCHEMA, TIDE_GATE_SCHEMA, TRACK_SCHEMA } from './json-column-schemas';
 
@@ -42,7 +43,7 @@ export interface BackupTable extends MergeRules<TableRow> {
   readonly table: SQLiteTable;
 }
 
-function includeTable<Table extends SQLiteTable>(
+function defineTable<Table extends SQLiteTable>(
   table: Table,
   rules: MergeRules<Table['$inferSelect']> = {},
 ): BackupTable {
@@ -54,33 +55,40 @@ function includeTable<Table extends SQLiteTable>(
  * with no such column the phone's row stays. The files that a mediaName column names are included.
  */
 export const BACKUP_TABLES: readonly BackupTable[] = [
-  includeTable(userSettings),
-  includeTable(vessels, {
+  defineTable(userSettings),
+  defineTable(vessels, {
     prepareRow(row, context) {
       if (row.isActive) context.activeVesselId ??= row.id;
       return { ...row, isActive: row.id === context.activeVesselId };
     },
   }),
-  includeTable(anchorWatches, {
+  defineTable(anchorWatches, {
     prepareRow: (row, { createdAtMs }) =>
       row.armedAtMs === null && row.endedAtMs === null ? null : { ...row, endedAtMs: row.endedAtMs ?? createdAtMs },
   }),
-  includeTable(anchorTrackChunks, { rowSchema: v.object({ points: TRACK_SCHEMA }) }),
-  includeTable(anchorAlarms),
-  includeTable(mobEvents, {
+  defineTable(anchorTrackChunks, { rowSchema: v.object({ points: TRACK_SCHEMA }) }),
+  defineTable(anchorAlarms),
+  defineTable(mobEvents, {
     prepareRow: (row, { createdAtMs }) => ({ ...row, recoveredAtMs: row.recoveredAtMs ?? createdAtMs }),
   }),
-  includeTable(mobMarks, { replacesWithParent: mobEvents }),
-  includeTable(voyages, {
+  defineTable(mobMarks, { replacesWithParent: mobEvents }),
+  defineTable(voyages, {
     prepareRow: (row, { createdAtMs }) => ({ ...row, endedAtMs: row.endedAtMs ?? createdAtMs }),
   }),
-  includeTable(voyageTrackChunks, { rowSchema: v.object({ outline: TRACK_SCHEMA, points: TRACK_SCHEMA }) }),
-  includeTable(logEntries, { prepareRow: (row) => ({ ...row, searchText: computeSearchText(row) }) }),
-  includeTable(voiceRecordings),
-  includeTable(tideAlmanacs, { rowSchema: TIDE_ALMANAC_SCHEMA }),
-  includeTable(tideGates, { rowSchema: TIDE_GATE_SCHEMA }),
-  includeTable(passages, { rowSchema: PASSAGE_SCHEMA }),
+  defineTable(voyageTrackChunks, { rowSchema: v.object({ outline: TRACK_SCHEMA, points: TRACK_SCHEMA }) }),
+  defineTable(logEntries, { prepareRow: (row) => ({ ...row, searchText: computeSearchText(row) }) }),
+  defineTable(voiceRecordings),
+  defineTable(tideAlmanacs, { rowSchema: TIDE_ALMANAC_SCHEMA }),
+  defineTable(tideGates, { rowSchema: TIDE_GATE_SCHEMA }),
+  defineTable(passages, { rowSchema: PASSAGE_SCHEMA }),
 ];
 
 /** Caches and the state of this phone. A test requires every table of the database to be here or in BACKUP_TABLES. */
-export const EXCLUDED_TABLES: readonly SQLiteTable[] = [deviceSettings, logDrafts, pendingMedia];
+export const EXCLUDED_TABLES: readonly SQLiteTable[] = [
+  deviceSettings,
+  forecastCache,
+  gribFiles,
+  logDrafts,
+  pendingMedia,
+  pressureReadings,
+];

@@ -1,19 +1,13 @@
 import { getTableColumns, getTableName, gt, isNotNull, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import * as v from 'valibot';
+import type * as v from 'valibot';
 import type { Orm } from '../../db/database';
 import type { StoragePath } from '../../platform/file-store';
 import type { CoreServices } from '../create-core-services';
 import { getMediaPath, listMediaFileNames, MEDIA_DIRECTORY } from '../media/media-paths';
 import type { MediaStore } from '../media/media-store';
-import {
-  FORMAT_NAME,
-  FORMAT_VERSION,
-  MANIFEST_PATH,
-  MANIFEST_SCHEMA,
-  MEDIA_PREFIX,
-  type JobProgress,
-} from './backup-format';
+import type { MANIFEST_SCHEMA } from './backup-format';
+import { FORMAT_NAME, FORMAT_VERSION, MANIFEST_PATH, MEDIA_PREFIX, type JobProgress } from './backup-format';
 import { BACKUP_TABLES, type TableRow } from './backup-tables';
 import { createZipWriter, type ZipWriter } from './zip-writer';
 

@@ -45,7 +45,7 @@ function listTrigrams(word: string): string[] {
   );
 }
 
-const quoteTerm = (term: string): string => `"${term.replace(/"/g, '""')}"`;
+const escapeTerm = (term: string): string => `"${term.replace(/"/g, '""')}"`;
 
 /** The value of logEntries.searchText. Its padding makes every character the start of a trigram. */
 export function computeSearchText({ title, text, transcript }: Partial<typeof logEntries.$inferSelect>): string {
@@ -55,12 +55,12 @@ export function computeSearchText({ title, text, transcript }: Partial<typeof lo
 /** An FTS5 expression that every entry with word matches, or null when the index would not narrow the search. */
 async function createMatchExpression(orm: Orm, word: string): Promise<string | null> {
   const trigrams = listTrigrams(word);
-  if (trigrams.length > 0) return trigrams.map(quoteTerm).join(' AND ');
+  if (trigrams.length > 0) return trigrams.map(escapeTerm).join(' AND ');
   const terms = await orm.values<[term: string, entryCount: number]>(
     sql`select term, doc from log_search_terms where term >= ${word} and term <= ${`${word}\u{10ffff}`}`,
   );
   if (sum(terms, ([, entryCount]) => entryCount) > MAXIMUM_PREFIX_MATCH_COUNT) return null;
-  return `(${terms.map(([term]) => quoteTerm(term)).join(' OR ') || quoteTerm(ABSENT_TRIGRAM)})`;
+  return `(${terms.map(([term]) => escapeTerm(term)).join(' OR ') || escapeTerm(ABSENT_TRIGRAM)})`;
 }
 
 /** The conditions under which an entry contains every word of query. */

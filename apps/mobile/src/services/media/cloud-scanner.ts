@@ -36,7 +36,7 @@ export function createCloudScanner(dependencies: BaseServices & { media: MediaSt
   const updateScan = (changes: Partial<SkyScan>): void =>
     store.setState((scan) => scan && { ...scan, ...changes }, true);
 
-  async function interpretPhoto({ uri }: PickedMedia): Promise<SkyInterpretation> {
+  async function classifyPhoto({ uri }: PickedMedia): Promise<SkyInterpretation> {
     const { interpretSkyPhoto, SKY_PHOTO_LIMITS } = await import('@skipper/clouds');
     const options = { maximumSizePx: SKY_PHOTO_LIMITS.recommendedLongSidePx, quality: MODEL_INPUT_QUALITY };
     const inputUri = await camera.compressPhoto(uri, options).catch(() => null);
@@ -53,7 +53,7 @@ export function createCloudScanner(dependencies: BaseServices & { media: MediaSt
       if (!photo) return;
       store.setState(null, true);
       const entry = createEntry(platform, { type: 'cloud', ...getFixPosition(location.getCurrentFix(), clock) });
-      const interpretation = await interpretPhoto(photo);
+      const interpretation = await classifyPhoto(photo);
       const isReadable = interpretation.outcome !== 'unreadable';
       store.setState(
         { photo: isReadable ? photo : null, interpretation, entry, chosenType: null, isSaved: false },

@@ -74,7 +74,7 @@ export function createVoiceRecorder(dependencies: CoreServices & { media: MediaS
     }
   }
 
-  function interruptRecording(stopCause: StopCause): void {
+  function handleInterruption(stopCause: StopCause): void {
     lifecycle.runTask('saveSession', () => mutex.runExclusive(() => saveSession(stopCause)));
   }
 
@@ -87,7 +87,7 @@ export function createVoiceRecorder(dependencies: CoreServices & { media: MediaS
     if (isAlarmRinging()) throw new InputError('Acknowledge the alarm first.');
     const handle = await audio.startRecording({
       maximumDurationMs: MAXIMUM_RECORDING_DURATION_MS,
-      onEnd: () => interruptRecording('system'),
+      onEnd: () => handleInterruption('system'),
     });
     const start = getInstant(clock);
     const levels: number[] = [];
@@ -104,10 +104,10 @@ export function createVoiceRecorder(dependencies: CoreServices & { media: MediaS
     store.setState({ phase: 'recording', elapsedMs: 0, waveform: '', stopCause: null });
   }
 
-  alarms.store.subscribe(() => isAlarmRinging() && interruptRecording('alarm'));
+  alarms.store.subscribe(() => isAlarmRinging() && handleInterruption('alarm'));
   // The system pauses a recording in the background, and a paused file is unplayable if the process then dies.
   lifecycle.addCleanup(
-    device.subscribeToForeground((isForeground) => !isForeground && interruptRecording('background')),
+    device.subscribeToForeground((isForeground) => !isForeground && handleInterruption('background')),
   );
   lifecycle.addCleanup(() => lifecycle.runTask('stopRecording', () => session?.handle.stopRecording()));
   return {

@@ -1,5 +1,5 @@
 import type { Fix } from '@skipper/geo';
-import { voyages } from '../../db/schema/logbook';
+import type { voyages } from '../../db/schema/logbook';
 import type { Unsubscribe } from '../../platform/subscription';
 import type { BaseServices } from '../create-base-services';
 import type { TrackPoint } from '../location/track-codec';

@@ -20,7 +20,7 @@ export function storeEntitlement({ simulator }, isPremium: boolean) {
 }
 
 /** Sails legs of [hours, knots, course] from `from`, with one fix every stepMs, and returns the last position. */
-export async function sailLegs({ simulator }, legs: number[][], from = DEPARTURE, stepMs = 10 * MINUTE_MS) {
+export async function simulateLegs({ simulator }, legs: number[][], from = DEPARTURE, stepMs = 10 * MINUTE_MS) {
   let position = from;
   for (const [hourCount, sogKn, cogDeg] of legs) {
     for (let elapsedMs = 0; elapsedMs < hourCount * HOUR_MS; elapsedMs += stepMs) {

@@ -1,15 +1,23 @@
 import { computeCloudySkyColor, encodePhoto } from '../../../../../packages/clouds/test/support/encode-photo';
 
-export const createPhotoFile = (computeColor = computeCloudySkyColor) => ({ name: 'sky.jpg', mimeType: 'image/jpeg', buffer: encodePhoto(computeColor) });
+export const createPhotoFile = (computeColor = computeCloudySkyColor) => ({
+  name: 'sky.jpg',
+  mimeType: 'image/jpeg',
+  buffer: encodePhoto(computeColor),
+});
 
 /** Turns every entry whose rowid is a multiple of stride into a photo entry, with files in the page's storage. */
 export async function insertPhotos({ page, simulator }, stride: number) {
-  const rows = await simulator.executeSql(`update log_entries set type = 'photo', media_name = id || '.jpg' where rowid % ${stride} = 0 returning id`);
+  const rows = await simulator.executeSql(
+    `update log_entries set type = 'photo', media_name = id || '.jpg' where rowid % ${stride} = 0 returning id`,
+  );
   await page.evaluate(
     async ([entryIds, bytes]) => {
       const cache = await caches.open('phone-boat');
       const paths = entryIds.flatMap((id) => [`documents/media/${id}.jpg`, `documents/media/${id}-thumbnail.jpg`]);
-      await Promise.all(paths.map((path) => cache.put(`/${encodeURIComponent(path)}`, new Response(new Uint8Array(bytes)))));
+      await Promise.all(
+        paths.map((path) => cache.put(`/${encodeURIComponent(path)}`, new Response(new Uint8Array(bytes)))),
+      );
     },
     [rows.flat(), [...createPhotoFile().buffer]],
   );
