@@ -49,10 +49,16 @@ test('a day with a stop at anchor is one voyage of 32 nm, with a backdated entry
   await phone.fillFields({ Name: 'Fowey to St Mawes' });
   await phone.tapButtons('Start voyage');
   await expect(phone.getText('Voyage started')).toBeVisible();
-  const anchorage = await simulateLegs(phone, [
-    [4, 5, 180],
-    [2, 0, 0],
-  ]);
+  const fixIntervalMs = 20 * 60_000;
+  const anchorage = await simulateLegs(
+    phone,
+    [
+      [4, 5, 180],
+      [2, 0, 0],
+    ],
+    DEPARTURE,
+    fixIntervalMs,
+  );
   await phone.tapButtons('Add entry');
   await phone.fillFields({ 'Entry text': 'Reefed', 'Entry time': '11:20' });
   await phone.tapButtons('Save');
@@ -63,6 +69,7 @@ test('a day with a stop at anchor is one voyage of 32 nm, with a backdated entry
       [2, 6, 270],
     ],
     anchorage,
+    fixIntervalMs,
   );
   await phone.fillFields({ Search: 'reefed' });
   await expect(phone.getButton('Entry at 11:20, Reefed, 50°00.34′N 004°36.00′W')).toBeVisible();
