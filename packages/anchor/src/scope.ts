@@ -1,5 +1,8 @@
-import { clampNumber } from '@skipper/geo';
+import { clampNumber, roundNumber } from '@skipper/geo';
 import { MAXIMUM_RADIUS_M, MINIMUM_RADIUS_M } from './drag-rule';
+
+export const DEFAULT_SCOPE_RATIO = 5;
+export const DEFAULT_BOW_HEIGHT_M = 1;
 
 const BASE_ALLOWANCE_M = 13;
 const ALLOWANCE_PER_ACCURACY = 1.5;
@@ -27,6 +30,29 @@ export function computeScopeRatio(input: Pick<AnchoringGeometry, 'rodeM' | 'dept
 export function computeSwingRadiusM(input: Omit<AnchoringGeometry, 'tideRiseM' | 'scopeRatio'>): number {
   const heightM = input.depthM + input.bowHeightM;
   return Math.sqrt(Math.max(0, input.rodeM ** 2 - heightM ** 2)) + input.boatLengthM;
+}
+
+export interface LowWater {
+  /** Negative when the seabed dries. */
+  readonly depthM: number;
+  /** Negative when aground; null without draftM. */
+  readonly clearanceM: number | null;
+  /** null without rodeM. */
+  readonly swingRadiusM: number | null;
+}
+
+/** Depth and clearance are rounded to 1 mm, so that they compare exactly with a margin. */
+export function computeLowWater(
+  input: Pick<AnchoringGeometry, 'depthM' | 'bowHeightM' | 'boatLengthM'> & {
+    readonly tideFallM: number;
+    readonly rodeM: number | null;
+    readonly draftM: number | null;
+  },
+): LowWater {
+  const { rodeM, draftM } = input;
+  const depthM = roundNumber(input.depthM - input.tideFallM, 3);
+  const swingRadiusM = rodeM === null ? null : computeSwingRadiusM({ ...input, rodeM, depthM: Math.max(0, depthM) });
+  return { depthM, swingRadiusM, clearanceM: draftM === null ? null : roundNumber(depthM - draftM, 3) };
 }
 
 /** Returns the alarm radius with no allowance for GPS error. */

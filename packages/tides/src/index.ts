@@ -2,12 +2,15 @@ export { validateAlmanac, type Almanac, type PortDifferences, type SecondaryPort
 export { computeClearance, computeLimitHeightM, type Clearance, type ClearanceLimit } from './clearance';
 export * from './current-prediction';
 export { CURVE_STEP_MS, sortEvents, type Curve } from './curve';
+export * from './departure-windows';
 export type { ExtremeType, TideExtreme, TideHeight } from './extremes';
+export * from './gate-arrival';
 export * from './gates';
 export * from './stations/credits';
 export * from './stations/load-stations';
 export { findNearestStation, searchStations, sortStationsByDistance } from './stations/search';
 export type { CurrentStation, Station, TideStation } from './stations/types';
+export * from './tide-change';
 export * from './tide-prediction';
 export * from './tide-source';
 export * from './time-offset';

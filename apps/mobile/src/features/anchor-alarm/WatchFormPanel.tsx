@@ -9,6 +9,7 @@ import { PositionField, TextField } from '../../ui/fields/TextField';
 import { Section } from '../../ui/layout/Section';
 import { Caption } from '../../ui/text/Text';
 import { DistanceSummary } from './DistanceSummary';
+import { OutlookButton } from './OutlookButton';
 import { RadiusSuggestions } from './RadiusSuggestions';
 import { ReadinessIssues, SoundTest } from './ReadinessPanel';
 import type { AnchorStatus } from './use-anchor-status';
@@ -37,6 +38,7 @@ export function WatchFormPanel({ status, form, onApplyOffset }: WatchFormPanelPr
       <NumberField label="Rode out" hint="Suggests a radius" field={fields.rodeM} />
       <RadiusSuggestions form={form} />
       <NumberField label="Depth" hint={form.depthHint} field={fields.depthM} />
+      <OutlookButton />
       <Section title="Anchored a while ago?">
         <Caption>Drag the pin, or say where the anchor lies from the boat.</Caption>
         <NumberField label="Bearing" hint="Boat to anchor" field={offsetFields.bearingDeg} />

@@ -12,6 +12,7 @@ import { ReadoutRow } from '../../ui/text/Readout';
 import { Caption } from '../../ui/text/Text';
 import { useUnits } from '../../ui/units';
 import { DistanceSummary } from './DistanceSummary';
+import { OutlookButton } from './OutlookButton';
 import { ReadinessIssues, SoundTest } from './ReadinessPanel';
 import { SharingFault } from './SharePanel';
 import type { AnchorStatus } from './use-anchor-status';
@@ -63,6 +64,7 @@ export function WatchPanel({ status, watch }: { status: AnchorStatus; watch: Anc
           { label: 'Rode out', quantity: units.formatRange(watch.rodeM) },
         ]}
       />
+      <OutlookButton />
       <Caption>{`Anchor at ${units.formatPosition(watch, 1)}`}</Caption>
       <SoundTest />
     </>

@@ -16,22 +16,33 @@ interface WatchActions {
 
 export function useWatchActions({ watch, isArmed }: AnchorStatus, form: WatchForm): WatchActions {
   const services = useServices();
-  const { anchor, anchorReadiness } = services;
+  const { anchor, anchorReadiness, stay } = services;
   const changes = { ...form.values, ...form.fields.anchor.value };
 
+  function storeSounding(): void {
+    if (form.newSounding !== undefined) stay.updateStay({ sounding: form.newSounding });
+  }
+
+  function storeChanges(): void {
+    if (!watch) return;
+    anchor.adjustWatch(changes);
+    storeSounding();
+  }
+
   // Until the watch is armed each edit is stored at once, so leaving the screen loses nothing.
-  const storeDraft = useEffectEvent(() => !isArmed && anchor.adjustWatch(changes));
+  const storeDraft = useEffectEvent(() => !isArmed && storeChanges());
   const changesKey = JSON.stringify(changes);
   useEffect(() => void storeDraft(), [changesKey]);
 
   function setAnchor(position: Position): void {
-    if (watch) form.fields.anchor.setValue(position);
-    else anchor.dropAnchor(position, form.values);
+    if (watch) return form.fields.anchor.setValue(position);
+    anchor.dropAnchor(position, form.values);
+    storeSounding();
   }
 
   async function saveChanges(): Promise<void> {
     readFieldValues(form.fields);
-    anchor.adjustWatch(changes);
+    storeChanges();
   }
 
   return {

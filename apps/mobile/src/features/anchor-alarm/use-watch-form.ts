@@ -2,6 +2,7 @@ import { computeBaseRadiusM, computeSuggestedRadiusM, MAXIMUM_RADIUS_M, MINIMUM_
 import type { Position } from '@skipper/geo';
 import { useState } from 'react';
 import { createBoatFormat } from '../../components/fields/boat-formats';
+import { useSounding } from '../../components/planning/use-sounding';
 import type { AnchorPreset } from '../../hooks/routes/core-routes';
 import { useActiveVessel } from '../../hooks/use-active-vessel';
 import { useServices } from '../../hooks/use-services';
@@ -9,6 +10,7 @@ import { useSounderDepth } from '../../hooks/use-sounder-depth';
 import { useStore } from '../../hooks/use-store';
 import type { WatchChanges } from '../../services/anchor/anchor-monitor';
 import type { AnchorWatch } from '../../services/anchor/anchor-repository';
+import type { Sounding } from '../../services/planning/stay-service';
 import { createLengthFormat, TRUE_BEARING_FORMAT } from '../../ui/fields/number-formats';
 import type { NumberFieldState } from '../../ui/fields/NumberField';
 import { createPositionFormat, NAME_FORMAT } from '../../ui/fields/text-formats';
@@ -32,6 +34,8 @@ export interface WatchForm {
   readonly values: Required<Omit<WatchChanges, 'lat' | 'lon' | 'notes'>>;
   readonly suggestedRadii: { readonly baseM: number; readonly withAllowanceM: number } | null;
   readonly depthHint: string;
+  /** undefined while the depth is the watch's or the preset's, which were measured earlier. */
+  readonly newSounding: Sounding | null | undefined;
 }
 
 export function useWatchForm(watch: AnchorWatch | null, preset: AnchorPreset | undefined): WatchForm {
@@ -64,8 +68,10 @@ export function useWatchForm(watch: AnchorWatch | null, preset: AnchorPreset | u
     anchor: useField(createPositionFormat(units), { defaultValue: watch && { lat: watch.lat, lon: watch.lon } }),
     name: useField(NAME_FORMAT, { defaultValue: watch?.name }),
   };
+  const sounding = useSounding(fields.depthM.value);
   return {
     fields,
+    newSounding: fields.depthM.value === (knownDepthM ?? null) ? undefined : sounding,
     suggestedRadii,
     depthHint: sounder && !knownDepthM && !fields.depthM.isEdited ? sounder.hint : 'From waterline',
     offsetFields: {

@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,6 +8,7 @@ import { LocationPrompt } from '../../components/LocationPrompt';
 import { NightThemeButton } from '../../components/NightThemeButton';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
+import { useTools } from '../../components/tools/use-tools';
 import type { Waypoint } from '../../db/schema/passages';
 import { useAction } from '../../hooks/use-action';
 import { useLiveQuery } from '../../hooks/use-async-value';
@@ -15,6 +17,7 @@ import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
 import { computePassagePlan } from '../../services/navigation/passage-plan';
 import type { Passage } from '../../services/navigation/passage-repository';
+import { listAttachedGates } from '../../services/planning/departure-plan';
 import { Button } from '../../ui/controls/Button';
 import { DateTimeField } from '../../ui/fields/DateTimeField';
 import { NumberField } from '../../ui/fields/NumberField';
@@ -53,7 +56,9 @@ function LegStepper({ previous, next }: { previous?: Waypoint; next?: Waypoint }
 
 function PassageEditor({ passage }: { passage: Passage }): ReactNode {
   const { id: passageId, waypoints } = passage;
-  const { passageMonitor } = useServices();
+  const { passageMonitor, tideGates } = useServices();
+  const { requirePremium } = useTools();
+  const { value: savedGates, hasFailed: haveGatesFailed } = useLiveQuery(tideGates.gatesQuery);
   const navigation = useAppNavigation();
   const units = useUnits();
   const { runAction, errorMessage } = useAction();
@@ -69,8 +74,15 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
   const plan = isUnderWay ? livePlan : plannedPlan;
   const targetIndex = isUnderWay && livePlan ? livePlan.activeLeg.index : NaN;
 
+  function openDepartureWindow(): void {
+    // An edited field would hide the departure that the other screen stores. Each valid edit is already saved.
+    departureField.resetField();
+    navigation.push('DepartureWindow', { passageId });
+  }
+
   const header = (
     <Column gap="md" style={{ paddingBottom: SPACING_DP.md }}>
+      {haveGatesFailed && <LoadFailureBanner />}
       {isUnderWay ? (
         <>
           <LocationPrompt reason="To measure from the boat, the passage needs your position." />
@@ -80,6 +92,9 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
         <>
           <NumberField label="Planned speed" field={speedField} />
           <DateTimeField label="Departure" field={departureField} />
+          {plannedPlan && (
+            <Button icon={CalendarClock} label="Departure window" onPress={() => requirePremium(openDepartureWindow)} />
+          )}
         </>
       )}
       {waypoints.length > 0 && <PassageMap waypoints={waypoints} />}
@@ -128,6 +143,9 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
         renderItem={({ item, index }) => (
           <WaypointRow
             title={`${index + 1}. ${item.name}`}
+            waypoint={item}
+            gates={!savedGates || index < targetIndex ? [] : listAttachedGates(item, savedGates)}
+            gateTimeMs={index === 0 && !isUnderWay ? timeMs : (plan?.legs[index]?.arrivalMs ?? null)}
             leg={plan?.legs[index] ?? null}
             note={index < targetIndex ? 'Passed' : units.formatPosition(item)}
             isTarget={index === targetIndex}

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
 import { PositionPicker } from '../../components/PositionPicker';
 import { Screen } from '../../components/screen/Screen';
-import type { Waypoint } from '../../db/schema/passages';
+import type { GateReference, Waypoint } from '../../db/schema/passages';
 import { useAction } from '../../hooks/use-action';
 import { useLiveQuery } from '../../hooks/use-async-value';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
@@ -20,6 +20,7 @@ import { Section } from '../../ui/layout/Section';
 import { Row } from '../../ui/layout/Stack';
 import { RouteLayer } from '../../ui/map/RouteLayer';
 import { useUnits } from '../../ui/units';
+import { WaypointGates } from './WaypointGates';
 
 export function WaypointScreen(): ReactNode {
   const { passages, platform } = useServices();
@@ -33,6 +34,8 @@ export function WaypointScreen(): ReactNode {
   const others = waypoints.filter((other) => other !== waypoint);
   const [chosenIndex, setChosenIndex] = useState<number>();
   const index = chosenIndex ?? (waypoint ? storedIndex : others.length);
+  const [chosenGates, setChosenGates] = useState<readonly GateReference[]>();
+  const gates = chosenGates ?? waypoint?.gates;
   const fields = {
     name: useField(NAME_FORMAT, { defaultValue: waypoint?.name }),
     position: useField(createPositionFormat(useUnits()), {
@@ -40,7 +43,9 @@ export function WaypointScreen(): ReactNode {
       requiredMessage: 'Enter the waypoint’s position.',
     }),
   };
-  const leaveScreen = useDiscardGuard(chosenIndex !== undefined || fields.name.isEdited || fields.position.isEdited);
+  const leaveScreen = useDiscardGuard(
+    (chosenIndex ?? chosenGates) !== undefined || fields.name.isEdited || fields.position.isEdited,
+  );
 
   async function replaceWaypoint(...replacements: Waypoint[]): Promise<void> {
     await passages.updatePassage(passageId, (passage) => {
@@ -58,6 +63,7 @@ export function WaypointScreen(): ReactNode {
       await replaceWaypoint({
         ...waypoint,
         id,
+        gates,
         lat: position.lat,
         lon: position.lon,
         name: name ?? `Waypoint ${others.length + 1}`,
@@ -84,6 +90,7 @@ export function WaypointScreen(): ReactNode {
         nearbyPosition={others[index - 1]}
         renderLayers={(viewport) => <RouteLayer positions={waypoints} viewport={viewport} />}
       />
+      <WaypointGates gates={gates ?? []} onChange={setChosenGates} />
       {others.length > 0 && (
         <Section title={`Number ${index + 1}, ${index === 0 ? 'the start' : `after ${others[index - 1]?.name}`}`}>
           <Row canWrap>

@@ -7,6 +7,8 @@ export type NavigationRoutes = {
   /** Without waypointId, adds a waypoint at the end. */
   Waypoint: { readonly passageId: string; readonly waypointId?: string };
   GpxImport: { readonly file: ExternalFile };
+  DepartureWindow: { readonly passageId: string };
+  Outlook: undefined;
   SunMoon: undefined;
   WatchAlarm: undefined;
 };

@@ -1,4 +1,5 @@
-import type { CoreServices } from '../create-core-services';
+import type { BaseServices } from '../create-base-services';
+import { createStayService, type StayService } from '../planning/stay-service';
 import { createWatchAlarmMonitor, type WatchAlarmMonitor } from '../watch-alarm/watch-alarm-monitor';
 import { createPassageMonitor, type PassageMonitor } from './passage-monitor';
 import { createPassageRepository, type PassageRepository } from './passage-repository';
@@ -6,13 +7,15 @@ import { createPassageRepository, type PassageRepository } from './passage-repos
 export interface NavigationServices {
   readonly passageMonitor: PassageMonitor;
   readonly passages: PassageRepository;
+  readonly stay: StayService;
   readonly watchAlarm: WatchAlarmMonitor;
 }
 
-export function createNavigationServices(core: CoreServices): NavigationServices {
+export function createNavigationServices(base: BaseServices): NavigationServices {
   return {
-    passageMonitor: createPassageMonitor(core),
-    passages: createPassageRepository(core),
-    watchAlarm: createWatchAlarmMonitor(core),
+    passageMonitor: createPassageMonitor(base),
+    passages: createPassageRepository(base),
+    stay: createStayService(base),
+    watchAlarm: createWatchAlarmMonitor(base),
   };
 }

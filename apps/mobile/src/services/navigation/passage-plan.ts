@@ -4,6 +4,7 @@ import type { Waypoint } from '../../db/schema/passages';
 export const MINIMUM_ETA_SPEED_KN = 0.5;
 
 export interface Leg {
+  readonly from: Position;
   readonly bearingDeg: number | null;
   readonly distanceNm: number;
   /** null, like arrivalMs, when the speed is unknown or below MINIMUM_ETA_SPEED_KN. */
@@ -11,7 +12,7 @@ export interface Leg {
   readonly arrivalMs: number | null;
 }
 
-export interface PassagePlan extends Omit<Leg, 'bearingDeg'> {
+export interface PassagePlan extends Omit<Leg, 'from' | 'bearingDeg'> {
   /** The leg that ends at each waypoint; null for a waypoint before firstIndex. */
   readonly legs: readonly (Leg | null)[];
 }
@@ -35,9 +36,16 @@ export function computePassagePlan(waypoints: readonly Waypoint[], start: PlanSt
     if (index < start.firstIndex) return null;
     const distanceNm = computeDistanceNm(position, waypoint);
     const bearingDeg = computeBearingDeg(position, waypoint);
+    const from = position;
     position = waypoint;
     totalNm += distanceNm;
-    return { bearingDeg, distanceNm, durationMs: computeDurationMs(distanceNm), arrivalMs: computeArrivalMs(totalNm) };
+    return {
+      from,
+      bearingDeg,
+      distanceNm,
+      durationMs: computeDurationMs(distanceNm),
+      arrivalMs: computeArrivalMs(totalNm),
+    };
   });
   return { legs, distanceNm: totalNm, durationMs: computeDurationMs(totalNm), arrivalMs: computeArrivalMs(totalNm) };
 }
