@@ -1,11 +1,34 @@
 import { readFileSync } from 'node:fs';
 import { HOUR_MS, MINUTE_MS, parseCoordinates, parseGpx } from '@skipper/geo';
+import { enterAlmanac } from './support/almanac';
 import { CHANNEL_CROSSING_FILE } from './support/channel-crossing';
 import { expect, test } from './support/fixtures';
 
 test('a Channel crossing is imported, planned and followed', async ({ openPhone }) => {
-  const phone = await openPhone({ time: '2027-06-09T11:00:00Z', state: { permissions: { location: true } } });
-  await phone.tapButtons('Passage/ETA');
+  const phone = await openPhone({ time: '2027-06-09T04:00:00Z', state: { permissions: { location: true } } });
+  await phone.simulator.emitFix({ ...parseCoordinates('50 38N 1 39W'), accuracyM: 5 });
+  // Opening the outlook stores a forecast for the Needles.
+  await phone.tapButtons("Tonight's outlook");
+  await phone.tapButtons('Back', 'Tide Gate', 'Buy Premium', 'Choose tide station');
+  await enterAlmanac(phone, { Name: 'Dover' }, [['1630', '6.5']]);
+  await phone.getRadio('Time rule').click();
+  await phone.fillFields({ Opens: '0040', Closes: '0200', Name: 'The Race' });
+  await phone.getRadio('Before').first().click();
+  await phone.tapButtons('Save');
+  await expect(phone.getText('Saved in My gates')).toBeVisible();
+  await phone.tapButtons('Back', 'Tide Gate', 'Change station');
+  await enterAlmanac(phone, { Name: 'St Peter Port' }, [
+    ['1102', '9.2'],
+    ['1714', '1'],
+    ['2327', '9.2'],
+    ['0540', '1'],
+  ]);
+  await phone.getRadio('Dries').click();
+  await phone.fillFields({ 'Charted depth': '4.2', Draft: '1.8', Name: 'Marina sill' });
+  await phone.tapButtons('Save');
+  await expect(phone.getText('Saved in My gates')).toBeVisible();
+
+  await phone.tapButtons('Back', 'Passage/ETA');
   await phone.pickFile('Import GPX', {
     ...CHANNEL_CROSSING_FILE,
     buffer: CHANNEL_CROSSING_FILE.buffer.subarray(0, 300),
@@ -20,19 +43,49 @@ test('a Channel crossing is imported, planned and followed', async ({ openPhone 
   await expect(phone.getButton('3. Little Russel, 229°T · 19.8 nm')).toContainText('ETA 19:51');
   await phone.getButton('3. Little Russel').scrollIntoViewIfNeeded();
   await expect(phone.getButton('4. St Peter Port, 218°T · 4.6 nm')).toContainText('ETA 20:41');
+  await expect(phone.getReadout('Wind SW 10 kn · 28° to starboard')).toContainText('part of the leg has no forecast');
 
+  async function attachGate(waypointLabel, gateName) {
+    await phone.tapButtons(waypointLabel);
+    await phone.getSwitch(gateName).click();
+    await phone.tapButtons('Save');
+  }
+  await attachGate('2. Alderney Race', 'The Race');
+  await expect(phone.getReadout('The Race: open, Passable 15:50–18:30 UTC+1')).toBeVisible();
+  await phone.tapButtons('Departure window');
+  await expect(phone.getButton('Leave between')).toHaveText([/05:36 and 08:15/]);
+  await expect(phone.getText('Tides missing for The Race')).toBeVisible();
+  await phone.tapButtons('Back');
+  await attachGate('4. St Peter Port', 'Marina sill');
+  await expect(phone.getReadout('Marina sill: 24 min early, Passable 21:05–01:50')).toBeVisible();
+  await phone.tapButtons('Departure window');
+  await expect(phone.getButton('Leave between 06:25 and 08:15')).toBeVisible();
+  await phone.getSwitch('Arrive in daylight').click();
+  await expect(phone.getButton('Leave between')).toHaveText([/06:25 and 06:3\d/]);
+  await phone.tapButtons('Leave between');
+  await expect(phone.getField('Departure time')).toHaveValue('06:25');
+
+  await phone.simulator.setPhoneState({ wallClockOffsetMs: 7 * HOUR_MS });
   const boat = { ...parseCoordinates('50 10N 1 42W'), accuracyM: 5 };
   await phone.simulator.emitFix({ ...boat, sogKn: 6 });
   await phone.tapButtons('Start');
   for (const label of ['To go, 54.0', 'ETA, 21:00', 'Bearing, 209', 'Distance, 29.6'])
     await expect(phone.getReadout(label)).toBeVisible();
   await expect(phone.getButton('2. Alderney Race')).toContainText('ETA 16:56');
+  await expect(phone.getReadout('The Race: open')).toBeVisible();
   await phone.simulator.setPhoneState({ timeZone: 'Europe/Paris' });
   await phone.simulator.advanceTime(5000);
   await expect(phone.getButton('2. Alderney Race')).toContainText('ETA 17:56 UTC+2');
   await phone.simulator.advanceTime(MINUTE_MS);
+  await phone.simulator.setPhoneState({ wallClockOffsetMs: 7 * HOUR_MS - 65_000 });
+  await phone.simulator.emitFix({ ...boat, sogKn: 4 });
+  await expect(phone.getButton('2. Alderney Race')).toContainText('ETA 20:24 UTC+2');
+  await expect(phone.getReadout('The Race: 54 min late, Passable 16:50–19:30 UTC+2')).toBeVisible();
+  await expect(phone.getReadout('Next gate, The Race: 54 min late')).toBeInViewport();
+  await phone.simulator.advanceTime(MINUTE_MS);
   await phone.simulator.emitFix({ ...boat, sogKn: 0.4 });
   await expect(phone.getText('ETA unavailable')).toBeVisible();
+  await expect(phone.getReadout('The Race: not known')).toBeVisible();
 });
 
 test('an ocean passage has its great circle, rhumb line and a dated ETA, and exports', async ({ openPhone }) => {

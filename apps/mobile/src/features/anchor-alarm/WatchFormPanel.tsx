@@ -38,7 +38,7 @@ export function WatchFormPanel({ status, form, onApplyOffset }: WatchFormPanelPr
       <NumberField label="Rode out" hint="Suggests a radius" field={fields.rodeM} />
       <RadiusSuggestions form={form} />
       <NumberField label="Depth" hint={form.depthHint} field={fields.depthM} />
-      <OutlookButton />
+      <OutlookButton unsavedForm={status.watch ? undefined : form} />
       <Section title="Anchored a while ago?">
         <Caption>Drag the pin, or say where the anchor lies from the boat.</Caption>
         <NumberField label="Bearing" hint="Boat to anchor" field={offsetFields.bearingDeg} />

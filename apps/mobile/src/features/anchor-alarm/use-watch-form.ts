@@ -68,10 +68,11 @@ export function useWatchForm(watch: AnchorWatch | null, preset: AnchorPreset | u
     anchor: useField(createPositionFormat(units), { defaultValue: watch && { lat: watch.lat, lon: watch.lon } }),
     name: useField(NAME_FORMAT, { defaultValue: watch?.name }),
   };
+  const isDepthInherited = fields.depthM.value === (watch?.depthM ?? null) || (preset && !fields.depthM.isEdited);
   const sounding = useSounding(fields.depthM.value);
   return {
     fields,
-    newSounding: fields.depthM.value === (knownDepthM ?? null) ? undefined : sounding,
+    newSounding: isDepthInherited ? undefined : sounding,
     suggestedRadii,
     depthHint: sounder && !knownDepthM && !fields.depthM.isEdited ? sounder.hint : 'From waterline',
     offsetFields: {

@@ -92,7 +92,7 @@ export function DepartureTimeline({ plan }: { plan: DeparturePlan }): ReactNode 
         {renderRows}
       </Drawing>
       <Caption>
-        Solid: leaving then meets it.
+        Solid: departures that work.
         {rows.some(({ unknownRanges }) => unknownRanges.length > 0) && ' Dotted: not known.'}
       </Caption>
     </Card>

@@ -1,12 +1,14 @@
 import { formatClockTime, formatUtcOffset, formatWeekday } from '@skipper/geo';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { LocationPrompt } from '../../components/LocationPrompt';
 import { useSelectedTideSource } from '../../components/planning/use-selected-tide-source';
 import { Screen } from '../../components/screen/Screen';
 import { TideSourceField } from '../../components/tides/TideSourceField';
 import { useNightIntervals } from '../../hooks/use-night-intervals';
+import { useServices } from '../../hooks/use-services';
 import { useTimeZone } from '../../hooks/use-time';
+import { ServerError } from '../../platform/server-error';
 import { Banner } from '../../ui/feedback/Banner';
 import { Caption } from '../../ui/text/Text';
 import { useUnits } from '../../ui/units';
@@ -18,6 +20,7 @@ import { OutlookFigures } from './OutlookFigures';
 import { useOutlook } from './use-outlook';
 
 export function OutlookScreen(): ReactNode {
+  const { forecasts, platform } = useServices();
   const timeZone = useTimeZone();
   const tideSource = useSelectedTideSource();
   const state = useOutlook(tideSource.source, { includesWind: true });
@@ -33,6 +36,14 @@ export function OutlookScreen(): ReactNode {
   const gaps = allGaps.filter(
     ({ kind }) => !(kind === 'tide' ? tideSource.isLoading : kind === 'wind' && isFirstWindLoad),
   );
+
+  useEffect(() => {
+    if (!position) return;
+    // After a ServerError the stored forecast applies, and listDataGaps reports one that is stale or absent.
+    forecasts.refreshForecast(position).catch((error: unknown) => {
+      if (!(error instanceof ServerError)) platform.logger.logError('refreshForecast failed', error);
+    });
+  }, [forecasts, platform, position]);
 
   const inputs = (
     <>

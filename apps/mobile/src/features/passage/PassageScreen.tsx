@@ -25,6 +25,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { Column, Row } from '../../ui/layout/Stack';
 import { SPACING_DP } from '../../ui/theme/tokens';
 import { useUnits } from '../../ui/units';
+import { GateNote } from './GateNote';
 import { PassageActions } from './PassageActions';
 import { PassageMap } from './PassageMap';
 import { LiveSummary, PlannedSummary } from './PassageSummary';
@@ -73,11 +74,13 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
   }, [waypoints, timeMs, speedKn]);
   const plan = isUnderWay ? livePlan : plannedPlan;
   const targetIndex = isUnderWay && livePlan ? livePlan.activeLeg.index : NaN;
+  const nextGateIndex = waypoints.findIndex(({ gates }, index) => index >= targetIndex && gates?.length);
+  const nextGates = savedGates ? listAttachedGates(waypoints[nextGateIndex] ?? {}, savedGates) : [];
 
   function openDepartureWindow(): void {
     // An edited field would hide the departure that the other screen stores. Each valid edit is already saved.
     departureField.resetField();
-    navigation.push('DepartureWindow', { passageId });
+    navigation.navigate('DepartureWindow', { passageId });
   }
 
   const header = (
@@ -86,6 +89,13 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
       {isUnderWay ? (
         <>
           <LocationPrompt reason="To measure from the boat, the passage needs your position." />
+          {nextGates.map((gate) => (
+            <GateNote
+              key={gate.id}
+              attachedGate={{ ...gate, name: `Next gate, ${gate.name}` }}
+              arrivalMs={plan?.legs[nextGateIndex]?.arrivalMs ?? null}
+            />
+          ))}
           <LegStepper previous={waypoints[targetIndex - 1]} next={waypoints[targetIndex + 1]} />
         </>
       ) : (

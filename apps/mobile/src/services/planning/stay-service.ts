@@ -1,12 +1,12 @@
 import { MAXIMUM_RADIUS_M } from '@skipper/anchor';
-import { addDays, computeDistanceM, findLocalTimestampsMs, getIsoDate, HOUR_MS, type Position } from '@skipper/geo';
+import { addDays, computeDistanceM, getIsoDate, HOUR_MS, parseLocalTimeMs, type Position } from '@skipper/geo';
 import * as v from 'valibot';
 import type { AnchorWatch } from '../anchor/anchor-repository';
 import type { BaseServices } from '../create-base-services';
 import type { ReadonlyStore } from '../runtime/store';
 import type { Setting } from '../settings/settings-service';
 
-const DEFAULT_DEPARTURE_MINUTE_OF_DAY = 9 * 60;
+const DEFAULT_DEPARTURE_TIME = '09:00';
 const MINIMUM_DEFAULT_STAY_MS = 4 * HOUR_MS;
 /** A depth measured longer than this before the anchor was dropped belongs to another anchorage. */
 const MAXIMUM_SOUNDING_LEAD_MS = HOUR_MS;
@@ -48,7 +48,7 @@ export function resolveDepartureMs(departAtMs: number | null, nowMs: number, tim
   if (departAtMs !== null && departAtMs > nowMs) return departAtMs;
   const isoDate = getIsoDate(nowMs, timeZone);
   return [0, 1, 2]
-    .flatMap((dayCount) => findLocalTimestampsMs(addDays(isoDate, dayCount), DEFAULT_DEPARTURE_MINUTE_OF_DAY, timeZone))
+    .map((dayCount) => parseLocalTimeMs(DEFAULT_DEPARTURE_TIME, addDays(isoDate, dayCount), timeZone))
     .find((timestampMs) => timestampMs >= nowMs + MINIMUM_DEFAULT_STAY_MS)!;
 }
 
