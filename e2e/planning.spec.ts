@@ -19,6 +19,10 @@ test('the outlook is clear only while its data is complete and recent', async ({
     ['1100', '3'],
   ]);
   await expect(phone.getText('Nothing to change before 09:00')).toBeVisible();
+  await phone.simulator.setPhoneState({ wallClockOffsetMs: 7 * HOUR_MS });
+  await phone.simulator.advanceTime(15_000);
+  await expect(phone.getField('Depth now')).toHaveValue('4');
+  await expect(phone.getText('Was 5.0 m at 19:42')).toBeVisible();
 
   await phone.simulator.setPhoneState({ isOnline: false, wallClockOffsetMs: 26 * HOUR_MS });
   await phone.restartApp();

@@ -44,10 +44,13 @@ export function DepthField({ state, formatter }: { state: OutlookState; formatte
   useEditListener(field, (depthM) =>
     stay.updateStay({ sounding: depthM === null ? null : { depthM, measuredAtMs: platform.clock.getTimeMs() } }),
   );
-  const resetField = useEffectEvent(field.resetField);
-  useEffect(() => {
-    if (isStale) resetField();
-  }, [isStale]);
+  const usesSounder = state.sounderHint !== undefined;
+  const enteredDepthM = usesSounder ? undefined : sounding?.depthM;
+  const resetSupersededInput = useEffectEvent(() => {
+    const isReplaced = field.value !== stay.store.getState().sounding?.depthM;
+    if (field.value !== null && (isStale || usesSounder || isReplaced)) field.resetField();
+  });
+  useEffect(() => resetSupersededInput(), [isStale, usesSounder, enteredDepthM]);
   const soundingText =
     sounding && `${formatter.formatLength(sounding.depthM).text} at ${formatter.formatTime(sounding.measuredAtMs)}`;
   const hint = state.sounderHint ?? (isStale ? `Was ${soundingText}` : 'From waterline');
