@@ -2,7 +2,7 @@ import type { Position } from '@skipper/geo';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
@@ -41,6 +41,8 @@ interface MapViewProps {
   /** A handle around something that the layers draw. */
   readonly pin?: DraggablePin;
   readonly onPress?: (position: Position) => void;
+  /** Receives the first viewport and each later one, for layers that load asynchronously. */
+  readonly onViewportChange?: (viewport: Viewport) => void;
   /** More buttons, in the top left corner. */
   readonly controls?: ReactNode;
   /** Fills its parent when absent. */
@@ -56,7 +58,7 @@ function createGestureTransform(viewport: Viewport, liveViewport: Viewport): Vie
 }
 
 function MapContent({ size, ...props }: MapViewProps & { size: Size }): ReactNode {
-  const { label, focus, renderLayers, renderUnderlay, pin, onPress, controls } = props;
+  const { label, focus, renderLayers, renderUnderlay, pin, onPress, onViewportChange, controls } = props;
   const theme = useTheme();
   const tileMap = useContext(TileMapContext);
   const [tileStatus, setTileStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
@@ -65,6 +67,7 @@ function MapContent({ size, ...props }: MapViewProps & { size: Size }): ReactNod
     cameraGesture,
     useTapGesture({ runOnJS: true, maxDistance: 10, onActivate: (point) => onPress?.(viewport.unprojectPoint(point)) }),
   );
+  useEffect(() => onViewportChange?.(viewport), [onViewportChange, viewport]);
   const { zoom } = viewport.camera;
   const canShowTiles = !theme.isNight && !renderUnderlay && tileStatus !== 'failed' && zoom > MINIMUM_TILE_ZOOM;
   const isShowingTiles = canShowTiles && tileStatus === 'loaded';

@@ -22,7 +22,8 @@ export interface Camera extends Point {
   readonly zoom: number;
 }
 
-export type MapFocus = { readonly center: Position; readonly radiusM: number } | { readonly bounds: Bounds };
+export type MapFocus =
+  { readonly center: Position; readonly radiusM: number } | { readonly bounds: Bounds; readonly paddingDp?: number };
 
 export const WORLD_FOCUS: MapFocus = { bounds: { west: -130, south: -45, east: 130, north: 65 } };
 
@@ -84,8 +85,9 @@ export function createViewport(camera: Camera, { widthDp, heightDp }: Size): Vie
 }
 
 export function fitCamera(focus: MapFocus, { widthDp, heightDp }: Size): Camera {
+  const paddingDp = ('bounds' in focus ? focus.paddingDp : undefined) ?? FIT_PADDING_DP;
   const fitZoom = (worldShare: number, lengthDp: number): number => {
-    const availableDp = Math.max(lengthDp - 2 * FIT_PADDING_DP, lengthDp / 2, 1);
+    const availableDp = Math.max(lengthDp - 2 * paddingDp, lengthDp / 2, 1);
     return clampNumber(Math.log2(availableDp / (worldShare * TILE_SIZE_DP)), MINIMUM_ZOOM, MAXIMUM_ZOOM);
   };
   if ('center' in focus) {

@@ -1,0 +1,43 @@
+import { MINUTE_MS, type Position } from '@skipper/geo';
+import { useContext, useEffect, useState } from 'react';
+import { useIsPremium } from '../../hooks/use-premium';
+import { useServices } from '../../hooks/use-services';
+import { VisibilityContext } from '../../hooks/use-store';
+import { useRoundedTimeMs } from '../../hooks/use-time';
+import { ServerError, type ServerErrorCode } from '../../platform/server-error';
+
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+
+export interface ForecastRefresh {
+  readonly isLoading: boolean;
+  /** The failure of the last request for this position. */
+  readonly errorCode: ServerErrorCode | null;
+  retryRequest(): void;
+}
+
+/** Keeps the stored forecast for position valid while the screen is visible. */
+export function useForecastRefresh(position: Position | null): ForecastRefresh {
+  const { forecasts, platform } = useServices();
+  const isVisible = useContext(VisibilityContext);
+  const isPremium = useIsPremium();
+  const intervalStartMs = useRoundedTimeMs(REFRESH_INTERVAL_MS);
+  const [retryCount, setRetryCount] = useState(0);
+  const [result, setResult] = useState<{ position: Position; retryCount: number; errorCode: ServerErrorCode | null }>();
+
+  useEffect(() => {
+    if (!position || !isVisible) return;
+    forecasts.refreshForecast(position).then(
+      () => setResult({ position, retryCount, errorCode: null }),
+      (error: unknown) => {
+        if (!(error instanceof ServerError)) platform.logger.logError('refreshForecast failed', error);
+        setResult({ position, retryCount, errorCode: error instanceof ServerError ? error.code : 'unavailable' });
+      },
+    );
+  }, [forecasts, intervalStartMs, isPremium, isVisible, platform, position, retryCount]);
+
+  return {
+    isLoading: position !== null && (result?.position !== position || result.retryCount !== retryCount),
+    errorCode: result?.position === position ? result.errorCode : null,
+    retryRequest: () => setRetryCount(retryCount + 1),
+  };
+}
