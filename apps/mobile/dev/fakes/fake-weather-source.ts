@@ -14,7 +14,7 @@ const FIRST_FRONT_HOUR = Date.parse('2027-06-10T03:00:00Z') / HOUR_MS;
 function createSampleSeries(epochHours: readonly number[]): WeatherResponse['hourly'] {
   const createSeries = (computeValue: (phaseRad: number) => number): number[] =>
     epochHours.map((hour) =>
-      roundNumber(computeValue((2 * Math.PI * (hour - FIRST_FRONT_HOUR)) / FRONT_INTERVAL_HOURS), 1),
+      roundNumber(computeValue((2 * Math.PI * (hour - FIRST_FRONT_HOUR)) / FRONT_INTERVAL_HOURS), 2),
     );
   const computePeak = (phaseRad: number, sharpness: number): number => Math.exp(sharpness * (Math.cos(phaseRad) - 1));
   const computeSpeedKn = (phaseRad: number): number => 11 + 13 * computePeak(phaseRad, 9) - 2 * Math.cos(4 * phaseRad);

@@ -51,11 +51,18 @@ test('a stored forecast survives a restart and a failed request, and ends with i
   await phone.simulator.setNetworkOnline(false);
   await phone.restartApp();
   await expect(refreshForecast({ lat: 47, lon: -12 })).rejects.toMatchObject({ code: 'offline' });
-  const forecast = findNearestForecast(getForecasts(), { lat: 47, lon: -12 });
+  const forecast = findNearestForecast(getForecasts(), { lat: 47, lon: -12 }, phone.time.getTimeMs());
   expect(forecast).toMatchObject({ position: FALMOUTH, modelName: 'Sample data' });
   const nowMs = forecast.fetchedAtMs + 2 * DAY_MS;
   expect(selectRemainingSeries(forecast.getSeries(), nowMs)[0].timeMs).toBe(nowMs);
   expect(selectRemainingSeries(forecast.getSeries(), nowMs + DAY_MS)).toEqual([]);
+});
+
+test('a current forecast is preferred to a nearer one that has ended', () => {
+  const ended = { position: FALMOUTH, endTimeMs: 0 };
+  const current = { position: { lat: 50, lon: -5 }, endTimeMs: DAY_MS };
+  expect(findNearestForecast([current, ended], FALMOUTH, HOUR_MS)).toBe(current);
+  expect(findNearestForecast([current, ended], FALMOUTH, 2 * DAY_MS)).toBe(ended);
 });
 
 test('the cache holds 12 positions, and a moving boat occupies one', async () => {

@@ -3,6 +3,7 @@ import { greatest, least } from 'd3-array';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTimeZone } from '../../hooks/use-time';
 import type { Conditions } from '../../services/weather/conditions';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Caption } from '../../ui/text/Text';
 import { useTheme, WIND_SCALE_LOWER_BOUNDS_KN } from '../../ui/theme/theme';
 import { useUnits } from '../../ui/units';
@@ -34,6 +35,7 @@ interface MeteogramScreenProps extends HeaderProps {
 export function MeteogramScreen(props: MeteogramScreenProps): ReactNode {
   const { series, position, nowMs, initialTimeMs = 0, notices, children, ...headerProps } = props;
   const { windColors } = useTheme();
+  const { isWide } = useWindowLayout();
   const units = useUnits();
   const timeZone = useTimeZone();
   const days = useMemo(() => groupByDay(series, timeZone), [series, timeZone]);
@@ -57,10 +59,20 @@ export function MeteogramScreen(props: MeteogramScreenProps): ReactNode {
     startMs: (day.chartSeries[0] ?? cursor).timeMs,
     endMs: (day.chartSeries.at(-1) ?? cursor).timeMs,
   };
-  return (
-    <Screen {...headerProps} footer={<DaySelector days={days} selectedDay={day} onSelect={selectDay} />}>
+  const hasSideSummary = isWide && hasWind;
+  const summary = (
+    <>
       {notices}
       {hasWind && <WindCard conditions={cursor} />}
+    </>
+  );
+  return (
+    <Screen
+      {...headerProps}
+      renderSummary={hasSideSummary ? () => summary : undefined}
+      footer={<DaySelector days={days} selectedDay={day} onSelect={selectDay} />}
+    >
+      {!hasSideSummary && summary}
       <Meteogram
         series={day.chartSeries}
         cursor={cursor}

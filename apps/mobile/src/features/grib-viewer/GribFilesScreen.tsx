@@ -22,11 +22,13 @@ import { useConfirmation } from '../../ui/feedback/confirmation';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { Column, Row } from '../../ui/layout/Stack';
 import { Caption, Text } from '../../ui/text/Text';
-import { SPACING_DP } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/theme';
+import { CORNER_RADIUS_DP, SPACING_DP } from '../../ui/theme/tokens';
 import { formatArea, formatByteCount, formatPeriod } from './grib-text';
 
 function GribFileRow({ file, onDelete }: { file: GribFileRecord; onDelete: () => void }): ReactNode {
   const navigation = useAppNavigation();
+  const { colors } = useTheme();
   const nowMs = useRoundedTimeMs(MINUTE_MS);
   const { id: fileId, fileName, sizeBytes, summary } = file;
   const isExpired = summary.endTimeMs < nowMs;
@@ -37,11 +39,10 @@ function GribFileRow({ file, onDelete }: { file: GribFileRecord; onDelete: () =>
     `${formatCount(summary.stepTimesMs.length, 'step')} · ${formatByteCount(sizeBytes)}`,
   ];
   return (
-    <Row gap="none">
+    <Row gap="none" style={{ borderRadius: CORNER_RADIUS_DP.control, backgroundColor: colors.surface }}>
       <Touchable
         label={[fileName, ...(isExpired ? ['expired'] : []), ...details].join(', ')}
-        background="surface"
-        style={{ flex: 1, gap: SPACING_DP.xs, padding: SPACING_DP.md }}
+        style={{ flex: 1, gap: SPACING_DP.xs, padding: SPACING_DP.md, paddingRight: 0 }}
         onPress={() => navigation.navigate('GribViewer', { fileId })}
       >
         <Row canWrap justify="space-between">

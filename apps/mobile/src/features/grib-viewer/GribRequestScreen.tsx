@@ -114,7 +114,7 @@ export function GribRequestScreen(): ReactNode {
   return (
     <MapScreen
       title="Request by e-mail"
-      subtitle="Move and zoom to set the area"
+      subtitle="Move the map to the area"
       sheetHeightDp={320}
       errorMessage={errorMessage}
       map={

@@ -30,7 +30,9 @@ interface ViewerState {
 }
 
 export function useViewerState({ record: { summary }, forecast, describeProblems }: OpenGribFile): ViewerState {
-  const display = useStore(useServices().gribSettings.display);
+  const { gribSettings, location } = useServices();
+  const display = useStore(gribSettings.display);
+  const hasCurrentFix = useStore(location.store, () => location.getCurrentFix() !== null);
   const boatPosition = useApproximatePosition();
   const nowMs = useRoundedTimeMs(MINUTE_MS);
   const [openedAtMs] = useState(nowMs);
@@ -70,14 +72,14 @@ export function useViewerState({ record: { summary }, forecast, describeProblems
       [area, describeProblems, display, forecast, layer, position, timeMs, viewport],
     ),
   );
-  const isAtBoat = position === boatPosition;
+  const isAtBoat = hasCurrentFix && position === boatPosition;
   return {
     layer,
     timesMs,
     timeMs,
     position,
     isAtBoat,
-    canReturnToBoat: isBoatInArea && !isAtBoat,
+    canReturnToBoat: hasCurrentFix && isBoatInArea && !isAtBoat,
     isExpired,
     task,
     setLayer,

@@ -8,6 +8,7 @@ import { Button } from '../../ui/controls/Button';
 import { Chip } from '../../ui/controls/Chip';
 import { Banner } from '../../ui/feedback/Banner';
 import { Column, Row } from '../../ui/layout/Stack';
+import { Caption } from '../../ui/text/Text';
 import type { ForecastRefresh } from './use-forecast-refresh';
 
 export const STALE_RUN_AGE_MS = DAY_MS;
@@ -28,6 +29,8 @@ export function ForecastStatus({ forecast, refresh, nowMs }: ForecastStatusProps
   const { errorCode, isLoading, retryRequest } = refresh;
   const retryAction = { label: 'Retry', isDisabled: isLoading, onPress: retryRequest };
   const isOffline = errorCode === 'offline';
+  const describeRun = ({ modelName, runTimeMs }: StoredForecast): string =>
+    `${modelName} · run ${formatAge(nowMs - runTimeMs)}`;
   return (
     <>
       {errorCode && !(forecast && isOffline) ? (
@@ -40,19 +43,16 @@ export function ForecastStatus({ forecast, refresh, nowMs }: ForecastStatusProps
       ) : null}
       {!forecast && !errorCode && isLoading && <Banner icon={CloudDownload} title="Getting the forecast…" />}
       {forecast && (
-        <Row>
-          <Column isFlexible align="flex-start">
-            <Column style={{ maxWidth: '100%' }}>
-              <Chip
-                icon={isOffline ? WifiOff : CloudDownload}
-                tone={nowMs - forecast.runTimeMs > STALE_RUN_AGE_MS ? 'warning' : 'neutral'}
-                text={
-                  isOffline
-                    ? `Offline · forecast from ${formatAge(nowMs - forecast.fetchedAtMs)}`
-                    : `${forecast.modelName} · run ${formatAge(nowMs - forecast.runTimeMs)}`
-                }
-              />
-            </Column>
+        <Row justify="space-between">
+          <Column gap="xs" style={{ flexShrink: 1 }}>
+            <Chip
+              icon={isOffline ? WifiOff : CloudDownload}
+              tone={nowMs - forecast.runTimeMs > STALE_RUN_AGE_MS ? 'warning' : 'neutral'}
+              text={
+                isOffline ? `Offline · forecast from ${formatAge(nowMs - forecast.fetchedAtMs)}` : describeRun(forecast)
+              }
+            />
+            {isOffline && <Caption>{describeRun(forecast)}</Caption>}
           </Column>
           {isOffline && <Button {...retryAction} />}
         </Row>

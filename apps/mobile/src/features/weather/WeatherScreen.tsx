@@ -33,7 +33,7 @@ export function WeatherScreen(): ReactNode {
   const boatPosition = useApproximatePosition();
   const storedForecasts = useStore(useServices().forecasts.store);
   const position = chosenPosition ?? boatPosition ?? storedForecasts[0]?.position ?? null;
-  const forecast = findNearestForecast(storedForecasts, position);
+  const forecast = findNearestForecast(storedForecasts, position, nowMs);
   const refresh = useForecastRefresh(position);
   const series = useMemo(() => selectRemainingSeries(forecast?.getSeries() ?? [], nowMs), [forecast, nowMs]);
   const choosePosition = (): void => navigation.navigate('WeatherPosition', { position: chosenPosition });
@@ -84,6 +84,7 @@ export function WeatherScreen(): ReactNode {
               tone="warning"
               icon={MapPin}
               title={`This forecast is for a place ${units.formatDistance(distanceNm, { fractionDigits: 0 }).text} away`}
+              message={refresh.isLoading ? 'Getting the one for this position…' : undefined}
             />
           )}
         </>

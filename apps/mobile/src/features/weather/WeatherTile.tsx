@@ -22,8 +22,8 @@ const TREND_THRESHOLD_KN = 4;
 
 function describeWindTrend(speedsKn: readonly number[]): string {
   const [currentKn = 0] = speedsKn;
-  if ((max(speedsKn) ?? 0) - currentKn >= TREND_THRESHOLD_KN) return 'Building';
-  return currentKn - (speedsKn.at(-1) ?? 0) >= TREND_THRESHOLD_KN ? 'Easing' : 'Steady';
+  if ((max(speedsKn) ?? 0) - currentKn >= TREND_THRESHOLD_KN) return 'building';
+  return currentKn - (speedsKn.at(-1) ?? 0) >= TREND_THRESHOLD_KN ? 'easing' : 'steady';
 }
 
 /** Shows a stored forecast only, so that Home never sends the position to the server. */
@@ -31,7 +31,7 @@ export function WeatherTile({ tool }: TileProps): ReactNode {
   const units = useUnits();
   const nowMs = useRoundedTimeMs(MINUTE_MS);
   const position = useApproximatePosition();
-  const forecast = findNearestForecast(useStore(useServices().forecasts.store), position);
+  const forecast = findNearestForecast(useStore(useServices().forecasts.store), position, nowMs);
   const endMs = nowMs + TREND_PERIOD_MS;
   const series = selectRemainingSeries(forecast?.getSeries() ?? [], nowMs).filter(({ timeMs }) => timeMs <= endMs);
   const [current] = series;
@@ -40,16 +40,15 @@ export function WeatherTile({ tool }: TileProps): ReactNode {
   if (!isNearby || current?.timeMs !== nowMs) return <ToolTile tool={tool} />;
 
   const speed = formatWindSpeed(units, current.windSpeedKn);
-  const direction = `From ${formatCompassPoint(current.windFromDeg ?? 0)}`;
+  const trend = describeWindTrend(series.map(({ windSpeedKn }) => windSpeedKn ?? 0));
+  const description = `${formatCompassPoint(current.windFromDeg ?? 0, 8)}, ${trend}`;
   const isStale = nowMs - forecast.runTimeMs > STALE_RUN_AGE_MS;
-  const status = isStale
-    ? `Forecast ${formatAge(nowMs - forecast.runTimeMs)}`
-    : describeWindTrend(series.map(({ windSpeedKn }) => windSpeedKn ?? 0));
+  const status = isStale ? `Run ${formatAge(nowMs - forecast.runTimeMs)}` : forecast.modelName;
   const points = series.map(({ timeMs, windSpeedKn }) => ({ timestampMs: timeMs, value: windSpeedKn }));
   return (
-    <ToolTile tool={tool} summary={`${speed.spokenText}, ${direction}, ${status}`}>
+    <ToolTile tool={tool} summary={`${speed.spokenText}, ${description}, ${status}`}>
       <Readout label="Wind" isLabelHidden quantity={speed} />
-      <Caption>{direction}</Caption>
+      <Caption>{description}</Caption>
       <Caption color={isStale ? 'warning' : 'textSecondary'}>{status}</Caption>
       <Sparkline
         label={null}

@@ -1,4 +1,4 @@
-import { FREE_FORECAST_DAYS, PREMIUM_FORECAST_DAYS } from '@skipper/api';
+import { FREE_FORECAST_DAYS, parseForecastTimeMs, PREMIUM_FORECAST_DAYS } from '@skipper/api';
 import { computeDistanceNm, HOUR_MS, type Position } from '@skipper/geo';
 import { Mutex } from 'async-mutex';
 import { least } from 'd3-array';
@@ -23,6 +23,7 @@ export interface StoredForecast {
   readonly requestedDayCount: number;
   readonly modelName: string;
   readonly runTimeMs: number;
+  readonly endTimeMs: number;
   /** Hourly conditions, converted on the first call. */
   getSeries(): readonly Conditions[];
 }
@@ -43,16 +44,20 @@ function convertRow({ lat, lon, payload, ...columns }: typeof forecastCache.$inf
     position: { lat, lon },
     modelName: payload.model,
     runTimeMs: Date.parse(payload.runTime),
+    endTimeMs: parseForecastTimeMs(payload.hourly.time.at(-1) ?? ''),
     getSeries: () => (series ??= convertToSeries(payload)),
   };
 }
 
-/** Returns the forecast nearest to position at any distance, or the newest when position is null. */
+/** Returns the forecast nearest to position, or the newest when position is null; an ended one only if all have ended. */
 export function findNearestForecast(
   forecasts: readonly StoredForecast[],
   position: Position | null,
+  nowMs: number,
 ): StoredForecast | undefined {
-  return position ? least(forecasts, (forecast) => computeDistanceNm(forecast.position, position)) : forecasts[0];
+  const current = forecasts.filter(({ endTimeMs }) => endTimeMs >= nowMs);
+  const candidates = current.length > 0 ? current : forecasts;
+  return position ? least(candidates, (forecast) => computeDistanceNm(forecast.position, position)) : candidates[0];
 }
 
 export function createForecastService(

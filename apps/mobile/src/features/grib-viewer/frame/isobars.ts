@@ -7,9 +7,9 @@ const MAXIMUM_LEVEL_COUNT = 12;
 /** Keeps a level from equalling a sample, so that only a vertex on a data edge lies exactly on a lattice point. */
 const LEVEL_OFFSET_HPA = 1e-6;
 const LABEL_SPACING_DP = 90;
-/** In lattice cells. */
-const CENTER_SEARCH_RADIUS = 3;
-const MINIMUM_CENTER_DEPTH_HPA = 0.5;
+const LABEL_MARGIN_CELLS = 3;
+const CENTER_RADIUS_CELLS = 5;
+const MINIMUM_CENTER_DEPTH_HPA = 1;
 const MINIMUM_LABELLED_POINT_COUNT = 10;
 
 export interface PressureLabel extends Point {
@@ -42,8 +42,8 @@ function traceIsobar(lattice: ScreenLattice, values: number[], pressureHpa: numb
 /** Whether the sample at index is a maximum (sign 1) or a minimum (sign -1) of a neighbourhood with no missing value. */
 function isPressureCenter(values: readonly number[], index: number, columnCount: number, sign: number): boolean {
   let depthHpa = 0;
-  for (let rowOffset = -CENTER_SEARCH_RADIUS; rowOffset <= CENTER_SEARCH_RADIUS; rowOffset++) {
-    for (let columnOffset = -CENTER_SEARCH_RADIUS; columnOffset <= CENTER_SEARCH_RADIUS; columnOffset++) {
+  for (let rowOffset = -CENTER_RADIUS_CELLS; rowOffset <= CENTER_RADIUS_CELLS; rowOffset++) {
+    for (let columnOffset = -CENTER_RADIUS_CELLS; columnOffset <= CENTER_RADIUS_CELLS; columnOffset++) {
       const differenceHpa =
         sign * ((values[index] ?? NaN) - (values[index + rowOffset * columnCount + columnOffset] ?? NaN));
       if (!(differenceHpa >= 0)) return false;
@@ -58,8 +58,8 @@ function findPressureCenters(
   values: readonly number[],
 ): PressureLabel[] {
   const centers: PressureLabel[] = [];
-  for (let row = CENTER_SEARCH_RADIUS; row < rowCount - CENTER_SEARCH_RADIUS; row++) {
-    for (let column = CENTER_SEARCH_RADIUS; column < columnCount - CENTER_SEARCH_RADIUS; column++) {
+  for (let row = CENTER_RADIUS_CELLS; row < rowCount - CENTER_RADIUS_CELLS; row++) {
+    for (let column = CENTER_RADIUS_CELLS; column < columnCount - CENTER_RADIUS_CELLS; column++) {
       const index = row * columnCount + column;
       const isLow = isPressureCenter(values, index, columnCount, -1);
       if (!isLow && !isPressureCenter(values, index, columnCount, 1)) continue;
@@ -84,7 +84,13 @@ export function computeIsobars(lattice: ScreenLattice, samples: Float32Array): I
     }
   }
   const labels: PressureLabel[] = [];
+  const topLeft = lattice.getPoint(LABEL_MARGIN_CELLS, LABEL_MARGIN_CELLS);
+  const bottomRight = lattice.getPoint(
+    lattice.columnCount - 1 - LABEL_MARGIN_CELLS,
+    lattice.rowCount - 1 - LABEL_MARGIN_CELLS,
+  );
   for (const label of candidates) {
+    if (label.x < topLeft.x || label.y < topLeft.y || label.x > bottomRight.x || label.y > bottomRight.y) continue;
     if (labels.every(({ x, y }) => Math.hypot(label.x - x, label.y - y) >= LABEL_SPACING_DP)) labels.push(label);
   }
   return { path, intervalHpa, labels };

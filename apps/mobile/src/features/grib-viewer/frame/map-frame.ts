@@ -7,10 +7,10 @@ import { computeIsobars, type Isobars } from './isobars';
 import { createScreenLattice, formatBandPaths, type ScreenLattice } from './screen-lattice';
 import { formatArrow, formatBarb, formatCalmSymbol } from './vector-symbols';
 
-const MINIMUM_SAMPLE_SPACING_DP = 12;
+const MINIMUM_SAMPLE_SPACING_DP = 9;
 /** Bounds the work per frame on a tablet. */
 const MAXIMUM_SAMPLE_COUNT = 2500;
-const SYMBOL_SPACING_DP = 36;
+const SYMBOL_SPACING_DP = 40;
 /** Below this share of a layer's highest colour bound, the direction is meaningless. */
 const CALM_SHARE = 0.01;
 
@@ -59,7 +59,7 @@ function formatSymbolPath(
   return path;
 }
 
-export async function computeMapFrame(
+async function computeMapFrame(
   forecast: GribForecast,
   request: FrameRequest,
   options: GribTaskOptions = {},
@@ -82,13 +82,16 @@ export async function computeMapFrame(
   const values = samples[layer]?.values ?? new Float32Array();
   const directionsDeg = (samples.wind ?? samples[layer])?.directionsDeg ?? null;
   await options.yieldControl?.();
-  return {
-    layer,
-    viewport,
-    bandPaths: formatBandPaths(lattice, values, LAYER_STYLES[layer].lowerBounds),
-    symbolPath: formatSymbolPath(lattice, { values, directionsDeg }, Math.ceil(SYMBOL_SPACING_DP / spacingDp), request),
-    isobars: samples.pressure ? computeIsobars(lattice, samples.pressure.values) : null,
-  };
+  const bandPaths = formatBandPaths(lattice, values, LAYER_STYLES[layer].lowerBounds);
+  const symbolPath = formatSymbolPath(
+    lattice,
+    { values, directionsDeg },
+    Math.round(SYMBOL_SPACING_DP / spacingDp),
+    request,
+  );
+  await options.yieldControl?.();
+  const isobars = samples.pressure ? computeIsobars(lattice, samples.pressure.values) : null;
+  return { layer, viewport, bandPaths, symbolPath, isobars };
 }
 
 /** Everything that the viewer shows for one time: the frame, and each layer's value at position. */
