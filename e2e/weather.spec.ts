@@ -55,5 +55,6 @@ test('offline, a stored forecast shows its age and position until it ends', asyn
   await expect(phone.getReadout('Wind')).toBeHidden();
   await phone.simulator.setNetworkOnline(true);
   await phone.tapButtons('Retry');
-  await expect(phone.getReadout('Wind')).toBeVisible();
+  // Only the phone's clock was moved, so the source's new forecast also lies in its past.
+  await expect(phone.getText('Check the phone’s date')).toBeVisible();
 });

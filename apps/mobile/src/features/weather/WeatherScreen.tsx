@@ -57,6 +57,13 @@ export function WeatherScreen(): ReactNode {
     return (
       <Screen title="Weather" subtitle={units.formatPosition(position)} headerAction={headerAction}>
         <ForecastStatus forecast={undefined} refresh={refresh} nowMs={nowMs} />
+        {forecast && !refresh.errorCode && forecast.endTimeMs < forecast.fetchedAtMs && (
+          <Banner
+            tone="warning"
+            title="Check the phone’s date"
+            message="By its clock, the newest forecast has already ended."
+          />
+        )}
         {forecast && refresh.errorCode ? (
           <EmptyState
             title="The stored forecast has ended"

@@ -1,6 +1,6 @@
 import { extent, range } from 'd3-array';
 import type { Point } from '../../../ui/drawing/geometry';
-import { formatLatticePath, traceContour, type ScreenLattice } from './screen-lattice';
+import { formatLatticePath, computeContourRings, type ScreenLattice } from './screen-lattice';
 
 const INTERVALS_HPA = [1, 2, 4, 8];
 const MAXIMUM_LEVEL_COUNT = 12;
@@ -25,9 +25,9 @@ export interface Isobars {
 }
 
 /** Splits the contour's rings where they follow the edge of the lattice or of the data. */
-function traceIsobar(lattice: ScreenLattice, values: number[], pressureHpa: number): Point[][] {
+function computeIsobarLines(lattice: ScreenLattice, values: number[], pressureHpa: number): Point[][] {
   const lines: Point[][] = [];
-  for (const ring of traceContour(lattice, values, pressureHpa + LEVEL_OFFSET_HPA)) {
+  for (const ring of computeContourRings(lattice, values, pressureHpa + LEVEL_OFFSET_HPA)) {
     let line: Point[] | null = null;
     for (const { column, row } of ring) {
       const isOutside = column < 0 || row < 0 || column > lattice.columnCount - 1 || row > lattice.rowCount - 1;
@@ -77,7 +77,7 @@ export function computeIsobars(lattice: ScreenLattice, samples: Float32Array): I
   const candidates = findPressureCenters(lattice, values);
   let path = '';
   for (const pressureHpa of range(Math.ceil(lowestHpa / intervalHpa) * intervalHpa, highestHpa, intervalHpa)) {
-    for (const line of traceIsobar(lattice, values, pressureHpa)) {
+    for (const line of computeIsobarLines(lattice, values, pressureHpa)) {
       const middle = line[line.length >> 1];
       if (middle && line.length >= MINIMUM_LABELLED_POINT_COUNT) candidates.push({ ...middle, pressureHpa });
       path += formatLatticePath(line);

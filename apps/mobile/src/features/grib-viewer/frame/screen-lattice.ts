@@ -45,7 +45,7 @@ export function createScreenLattice(viewport: Viewport, area: Bounds, spacingDp:
 }
 
 /** Returns the closed rings around the values of at least threshold, in fractional lattice indices. NaN is outside. */
-export function traceContour(
+export function computeContourRings(
   { columnCount, rowCount }: ScreenLattice,
   values: number[],
   threshold: number,
@@ -71,7 +71,7 @@ export function formatBandPaths(
   const values = Array.from(samples);
   return lowerBounds.map((lowerBound) =>
     values.some((value) => value >= lowerBound)
-      ? traceContour(lattice, values, lowerBound)
+      ? computeContourRings(lattice, values, lowerBound)
           .map((ring) => formatLatticePath(ring.map(({ column, row }) => lattice.getPoint(column, row))))
           .join('')
       : '',
