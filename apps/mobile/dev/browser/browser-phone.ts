@@ -27,6 +27,7 @@ async function createBrowserHost(storageName: string, startTimeMs: number): Prom
   const styleUrl: string | undefined = import.meta.env.MAP_STYLE_URL;
   return {
     startTimeMs,
+    fetch: (url, init) => fetch(url, init),
     convertToJpeg,
     pickFile,
     readDurationMs,

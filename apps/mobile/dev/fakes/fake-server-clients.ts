@@ -21,7 +21,7 @@ export function createFakeServerClients(context: FakeContext, clock: Clock): Ser
   const { host, state } = context;
   const fetchWhenOnline: Fetch = (url, init) =>
     state.getState().isOnline && host.serverUrl
-      ? fetch(url, init)
+      ? host.fetch(url, init)
       : Promise.reject(new TypeError('Network request failed'));
   const apiClient = createApiClient(
     { serverUrl: host.serverUrl ?? '', fetch: fetchWhenOnline, clock },

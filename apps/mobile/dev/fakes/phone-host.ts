@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { AlarmSound } from '../../src/platform/alarm-player';
 import type { Camera } from '../../src/platform/camera';
+import type { Fetch } from '../../src/platform/http/send-request';
 import type { Platform } from '../../src/platform/platform';
 import type { PhoneState } from './phone-state';
 import type { VirtualTime } from './virtual-time';
@@ -18,6 +19,7 @@ export interface PhoneHost extends Pick<Platform, 'logger' | 'sqlDriver' | 'tile
   readonly startTimeMs: number;
   /** The development server; null makes every request fail. */
   readonly serverUrl: string | null;
+  readonly fetch: Fetch;
   readonly blobStorage: BlobStorage;
   readonly AdBanner: ComponentType;
   /** Resolves in a later task of the real event loop. */

@@ -10,8 +10,11 @@ interface Timer {
 export interface VirtualTime {
   getTimeMs(): number;
   startTimer(callback: () => void, delayMs: number): Unsubscribe;
-  /** Runs the timers that are due first. With none due by endMs, moves to endMs and returns false. */
-  runNextTimers(endMs: number): boolean;
+  /**
+   * Runs the timers that are due first, and with them all that are due within minimumStepMs, late. With none due by
+   * endMs, moves to endMs and returns false.
+   */
+  runNextTimers(endMs: number, minimumStepMs?: number): boolean;
 }
 
 export function createVirtualTime(startTimeMs: number): VirtualTime {
@@ -24,11 +27,11 @@ export function createVirtualTime(startTimeMs: number): VirtualTime {
       timers.add(timer);
       return () => timers.delete(timer);
     },
-    runNextTimers(endMs) {
+    runNextTimers(endMs, minimumStepMs = 0) {
       const dueMs = least(timers, (timer) => timer.dueMs)?.dueMs ?? Infinity;
-      timeMs = Math.max(timeMs, Math.min(dueMs, endMs));
+      timeMs = Math.max(timeMs, Math.min(Math.max(dueMs, timeMs + minimumStepMs), endMs));
       if (dueMs > endMs) return false;
-      for (const timer of [...timers]) if (timer.dueMs <= dueMs && timers.delete(timer)) timer.callback();
+      for (const timer of [...timers]) if (timer.dueMs <= timeMs && timers.delete(timer)) timer.callback();
       return true;
     },
   };

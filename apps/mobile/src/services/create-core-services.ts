@@ -52,7 +52,7 @@ export function createCoreServices(systemPlatform: Platform): CoreServices {
     ready,
     alarms: createAlarmService({ platform, lifecycle, notifications, settings, ticker }),
     database,
-    location: createLocationService({ platform, lifecycle, permissions }),
+    location: createLocationService({ platform, lifecycle, permissions, ready }),
     notifications,
     permissions,
     persistence,

@@ -34,6 +34,7 @@ export async function startTestPhone(
     },
     logger: { logError: (message, error) => loggedErrors.push({ message, error }) },
     serverUrl: null,
+    fetch,
     tileMap: null,
     AdBanner: () => null,
     VideoView: () => null,

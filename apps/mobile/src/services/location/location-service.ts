@@ -42,8 +42,9 @@ export function createLocationService(dependencies: {
   platform: Platform;
   lifecycle: Lifecycle;
   permissions: PermissionService;
+  ready: Promise<void>;
 }): LocationService {
-  const { lifecycle, permissions } = dependencies;
+  const { lifecycle, permissions, ready } = dependencies;
   const { clock, device, locationProvider } = dependencies.platform;
   const store = createStore<LiveFix | null>(() => null);
   const fixes = createEventChannel<LiveFix>(lifecycle, 'fix');
@@ -64,6 +65,8 @@ export function createLocationService(dependencies: {
   }
 
   const applyMode = createReconciler(lifecycle, 'setMode', async () => {
+    // Until the monitors have resumed, the mode would end the background session that the last process left for them.
+    await ready;
     cancelRetry?.();
     cancelRetry = clock.startTimer(() => void applyMode(), RETRY_DELAY_MS);
     await locationProvider.setMode(computeMode());
