@@ -1,5 +1,5 @@
 import type { TimeRange } from '@skipper/geo';
-import type { TideSource, TideStation } from '@skipper/tides';
+import { DISTANT_STATION_NM, type TideSource, type TideStation } from '@skipper/tides';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -12,8 +12,6 @@ import { Caption } from '../../ui/text/Text';
 import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { formatRangeOffset, joinDetails } from './tide-text';
 import { useStationDistanceNm } from './use-tide-source';
-
-const DISTANT_STATION_NM = 15;
 
 /** Marks an estimated station, and one that is far from the boat. Renders nothing for any other source. */
 export function StationCautions({ station }: { station: TideStation | null }): ReactNode {
