@@ -26,6 +26,10 @@ test('a forecast travels from the bucket through PostgreSQL and HTTP to the scre
   await expect(lastDay).toHaveAccessibleName(/^Sat 12 June/);
   await phone.tapButtons('See 7 days', 'Buy Premium');
   await expect(lastDay).toHaveAccessibleName(/^Wed 16 June/);
+
+  await phone.simulator.setPhoneState({ usesServerForecast: false });
+  await phone.tapButtons('Update now');
+  await expect(phone.getText('Sample data · run')).toBeVisible();
 });
 
 test('offline, a stored forecast shows its age and position until it ends', async ({ openPhone }) => {

@@ -97,7 +97,8 @@ export function WeatherScreen(): ReactNode {
         </>
       }
     >
-      <Caption>{`${forecast.modelName}, ${formatModelRun(forecast.runTimeMs)}. A model misses local winds and squalls: check the official forecast too.`}</Caption>
+      <Caption>{`${forecast.modelName}, ${formatModelRun(forecast.runTimeMs)}, received ${formatAge(nowMs - forecast.fetchedAtMs)}. A model misses local winds and squalls: check the official forecast too.`}</Caption>
+      <Button label="Update now" isDisabled={refresh.isLoading} onPress={refresh.retryRequest} />
       {!isPremium && (
         <Button
           label={`See ${PREMIUM_FORECAST_DAYS} days with Premium`}

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Position } from '@skipper/geo';
-import { useContext, useEffect, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { useIsPremium } from '../../hooks/use-premium';
 import { useServices } from '../../hooks/use-services';
 import { VisibilityContext } from '../../hooks/use-store';
@@ -12,6 +12,7 @@ export interface ForecastRefresh {
   readonly isLoading: boolean;
   /** The failure of the last request for this position. */
   readonly errorCode: ServerErrorCode | null;
+  /** Fetches even when the stored forecast is valid. */
   retryRequest(): void;
 }
 
@@ -23,10 +24,13 @@ export function useForecastRefresh(position: Position | null): ForecastRefresh {
   const intervalStartMs = useRoundedTimeMs(REFRESH_INTERVAL_MS);
   const [retryCount, setRetryCount] = useState(0);
   const [result, setResult] = useState<{ position: Position; retryCount: number; errorCode: ServerErrorCode | null }>();
+  const handledRetryCountRef = useRef(0);
 
   useEffect(() => {
     if (!position || !isVisible) return;
-    forecasts.refreshForecast(position).then(
+    const isForced = handledRetryCountRef.current !== retryCount;
+    handledRetryCountRef.current = retryCount;
+    forecasts.refreshForecast(position, { isForced }).then(
       () => setResult({ position, retryCount, errorCode: null }),
       (error: unknown) => {
         if (!(error instanceof ServerError)) platform.logger.logError('refreshForecast failed', error);

@@ -33,8 +33,8 @@ export interface ForecastService {
   readonly store: ReadonlyStore<readonly StoredForecast[]>;
   /** The forecast for position, if its age is below CACHE_LIFETIME_MS. */
   getValidForecast(position: Position): StoredForecast | undefined;
-  /** Fetches unless a valid forecast covers the account's day count. Rejects with ServerError. */
-  refreshForecast(position: Position): Promise<void>;
+  /** Fetches if isForced or if no valid forecast covers the account's day count. Rejects with ServerError. */
+  refreshForecast(position: Position, options?: { readonly isForced: boolean }): Promise<void>;
 }
 
 function convertRow({ lat, lon, payload, ...columns }: typeof forecastCache.$inferSelect): StoredForecast {
@@ -98,11 +98,11 @@ export function createForecastService(
   return {
     store,
     getValidForecast,
-    refreshForecast: ({ lat, lon }) =>
+    refreshForecast: ({ lat, lon }, options) =>
       mutex.runExclusive(async () => {
         await ready;
         const requestedDayCount = account.store.getState().isPremium ? PREMIUM_FORECAST_DAYS : FREE_FORECAST_DAYS;
-        if ((getValidForecast({ lat, lon })?.requestedDayCount ?? 0) >= requestedDayCount) return;
+        if (!options?.isForced && (getValidForecast({ lat, lon })?.requestedDayCount ?? 0) >= requestedDayCount) return;
         const payload = await weatherSource.fetchForecast({ lat, lon }, requestedDayCount);
         storeForecast({
           id: device.createUuid(),
