@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { TileProps } from '../../components/tools/tool-descriptor';
 import { ToolTile } from '../../components/tools/ToolTile';
 import { createPressureAxis } from '../../components/weather/Meteogram';
+import { createQuantity } from '../../format/unit-formatter';
 import { usePolling } from '../../hooks/use-polling';
 import { useServices } from '../../hooks/use-services';
 import { Sparkline } from '../../ui/charts/Sparkline';
@@ -18,12 +19,11 @@ export function BarometerTile({ tool }: TileProps): ReactNode {
   if (source === 'none' || source === 'pending')
     return <ToolTile tool={tool} badge={source === 'none' ? 'No sensor' : undefined} />;
   const trendText = tendency ? formatTrend(tendency) : 'No trend yet';
-  const sourceText = source === 'forecast' ? 'Forecast' : 'Sensor';
   return (
-    <ToolTile tool={tool} summary={`${pressure.spokenText}, ${trendText}, ${sourceText}`}>
-      <Readout label="Pressure" isLabelHidden quantity={pressure} />
+    <ToolTile tool={tool} summary={`${pressure.spokenText}, ${trendText}, ${source}`}>
+      <Readout label="Pressure" isLabelHidden quantity={createQuantity(pressure.value)} />
+      <Caption>{`${pressure.unit}, ${source}`}</Caption>
       <Caption color={tendency?.trend === 'falling fast' ? 'warning' : 'textSecondary'}>{trendText}</Caption>
-      <Caption>{sourceText}</Caption>
       {series.points.length > 1 && (
         <Sparkline
           label={null}
