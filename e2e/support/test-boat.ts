@@ -3,7 +3,7 @@ import type { Phone } from './phone';
 
 export { ANCHOR, emitFixesAt };
 
-const TEST_VESSEL = {
+export const TEST_VESSEL = {
   Name: 'Halcyon',
   Length: '11',
   Draft: '1.8',
