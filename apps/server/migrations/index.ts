@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 import { createAccountAndSessionTables } from './001-accounts-and-sessions';
 import { createForecastTables } from './002-forecasts';
+import { createRemovedReceiverTable } from './003-removed-receivers';
 
 interface Migration {
   readonly name: string;
@@ -11,6 +12,7 @@ interface Migration {
 const MIGRATIONS: Migration[] = [
   { name: '001-accounts-and-sessions', up: createAccountAndSessionTables },
   { name: '002-forecasts', up: createForecastTables },
+  { name: '003-removed-receivers', up: createRemovedReceiverTable },
 ];
 
 export const migrationSource: Knex.MigrationSource<Migration> = {

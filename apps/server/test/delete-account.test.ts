@@ -27,7 +27,9 @@ test('deleting an account leaves no row in any table and no job in any queue', a
     },
   });
   const { database } = server.context;
-  const { boat, receivers, params, postFix } = await createWatch(server, ['android', 'ios']);
+  const { boat, receivers, params, postFix } = await createWatch(server, ['android', 'ios', undefined]);
+  const [{ id: receiverId }] = (await receivers[2].callApi('getSession', { params })).receivers;
+  await boat.callApi('removeReceiver', { params: { ...params, receiverId } });
   const email = createEmailAddress();
   for (const phone of [boat, ...receivers]) await signIn(phone, email);
   await requestSignInCode(boat, email);

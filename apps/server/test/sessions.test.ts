@@ -103,6 +103,8 @@ test('a receiver that was removed or has left loses access and gets no alert', a
   expect(await readPushes(receivers[0])).toMatchObject([{ data: { endReason: 'receiver_removed' } }]);
   expect(await readPushes(receivers[1])).toEqual([]);
   for (const receiver of receivers) expect((await receiver.sendRequest('getSession', { params })).status).toBe(404);
+  expect((await receivers[0].sendRequest('joinSession', { params })).errorCode).toBe('receiver_removed');
+  expect((await receivers[1].sendRequest('joinSession', { params })).status).toBe(200);
 });
 
 test.each(['endSession', 'postFix'])('%s ends the watch: one notice, no positions, an expired code', async (name) => {

@@ -13,6 +13,8 @@ export const ERROR_STATUS_BY_CODE = {
   unauthorized: 401,
   premium_required: 403,
   not_owner: 403,
+  /** A phone that the owner removed tried to join the same session again. */
+  receiver_removed: 403,
   not_found: 404,
   /** The code is unknown, or the caller is neither the session's owner nor one of its receivers. */
   session_not_found: 404,

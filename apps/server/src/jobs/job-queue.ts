@@ -6,9 +6,18 @@ import { QUERY_TIMEOUT_MS } from '../database/query';
 
 export const PUSH_RETRY_LIMIT = 3;
 export const INGEST_TIMEOUT_SECONDS = 3600;
+export const PUSH_TIMEOUT_SECONDS = 3;
 
-/** expireInSeconds exceeds the send timeout, and bounds how long a killed process holds a push. */
-const PUSH_QUEUE_OPTIONS = { retryLimit: PUSH_RETRY_LIMIT, retryDelay: 1, retryBackoff: true, expireInSeconds: 12 };
+/**
+ * expireInSeconds bounds how long a killed process holds a push. With supervision, the retry delay and polling added,
+ * the second attempt starts within 10 s of the first.
+ */
+const PUSH_QUEUE_OPTIONS = {
+  retryLimit: PUSH_RETRY_LIMIT,
+  retryDelay: 1,
+  retryBackoff: true,
+  expireInSeconds: PUSH_TIMEOUT_SECONDS + 1,
+};
 /** The short policy keeps at most one job queued, so missed occurrences do not accumulate. */
 const SCHEDULED_QUEUE_OPTIONS = { policy: 'short', retryLimit: 0 };
 
@@ -46,8 +55,8 @@ export async function openJobQueue(serverConfig: ServerConfig, logger: Logger): 
   };
   const boss = new PgBoss({
     ...poolOptions,
-    superviseIntervalSeconds: 2,
-    monitorIntervalSeconds: 2,
+    superviseIntervalSeconds: 1,
+    monitorIntervalSeconds: 1,
     cronMonitorIntervalSeconds: 5,
     maintenanceIntervalSeconds: 60,
   });
@@ -55,6 +64,8 @@ export async function openJobQueue(serverConfig: ServerConfig, logger: Logger): 
   await boss.start();
   for (const [name, options] of Object.entries(QUEUE_OPTIONS)) {
     await boss.createQueue(name, { deleteAfterSeconds: 60, ...options });
+    // createQueue leaves the options of an existing queue unchanged.
+    if ('expireInSeconds' in options) await boss.updateQueue(name, { expireInSeconds: options.expireInSeconds });
   }
   return { boss, commitEvents: new EventEmitter() };
 }

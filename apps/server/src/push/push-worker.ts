@@ -1,12 +1,13 @@
 import { fromKnex, type Job } from 'pg-boss';
 import type { ServerContext } from '../context';
 import { deleteDeviceToken } from '../devices/devices';
-import { PUSH_RETRY_LIMIT, type QueueName } from '../jobs/job-queue';
+import { PUSH_RETRY_LIMIT, PUSH_TIMEOUT_SECONDS, type QueueName } from '../jobs/job-queue';
 import { DEVICE_PLATFORMS, getPushQueueName, type PushJob } from './push-jobs';
 import { loadPushMessages } from './push-messages';
 import type { PushMessage, PushResult } from './push-sender';
 
-const SEND_TIMEOUT_MS = 10_000;
+/** A send that times out is retried but not aborted, so a slow provider can still deliver it. */
+const SEND_TIMEOUT_MS = PUSH_TIMEOUT_SECONDS * 1000;
 /** Polling finds retries and the jobs of other processes. This process's own jobs are fetched on commit. */
 const POLLING_INTERVAL_MS = 500;
 const BATCH_SIZE = 200;

@@ -1,5 +1,6 @@
 import { MAX_RECEIVER_COUNT } from '@skipper/api';
 import { runTransaction, type Caller, type ServerContext } from '../context';
+import { queryRows } from '../database/query';
 import { ApiError } from '../errors';
 import { consumeRateLimit, decrementRateLimit } from '../http/rate-limits';
 import { notifyWatchEnded } from './lifecycle';
@@ -19,6 +20,9 @@ export async function joinSession(
     assertOpen(session);
     if (session.owner_phone_id === phoneId) {
       throw new ApiError('own_session', 'the phone that created the session cannot be its receiver');
+    }
+    if (await database('removed_receivers').where({ session_id: session.id, phone_id: phoneId }).first()) {
+      throw new ApiError('receiver_removed', 'the owner removed this phone from the session');
     }
     // Read after the lock was granted, so that it includes a join that committed meanwhile.
     const phoneIds = await database('receivers').where({ session_id: session.id }).pluck<string[]>('phone_id');
@@ -52,6 +56,11 @@ export async function removeReceiver(
     const session = await lockSession(context, caller, code);
     assertOwner(session);
     if (session.state !== 'ended') await notifyWatchEnded(context, session, 'receiver_removed', receiverId);
-    await context.database('receivers').where({ id: receiverId, session_id: session.id }).delete();
+    await queryRows(
+      context.database,
+      `WITH removed AS (DELETE FROM receivers WHERE id = :receiverId AND session_id = :sessionId RETURNING *)
+       INSERT INTO removed_receivers (session_id, phone_id) SELECT session_id, phone_id FROM removed`,
+      { receiverId, sessionId: session.id },
+    );
   });
 }

@@ -63,7 +63,7 @@ export function SharePanel({ code, runAction, onClose }: SharePanelProps): React
   const confirmRemoval = (receiverId: string, name: string): void =>
     requestConfirmation({
       title: `Remove ${name}?`,
-      message: 'That phone gets no more alerts.',
+      message: 'That phone gets no more alerts, and cannot use this code again.',
       onConfirm: () => runAction(() => publisher.removeReceiver(receiverId)),
     });
   const confirmStop = (): void =>

@@ -11,6 +11,7 @@ const MESSAGES: Partial<Record<ServerErrorCode, string>> = {
   session_not_found: 'No watch has this code. Check it on the boat phone: a code ends with its watch.',
   session_ended: 'That watch has ended. Ask for the new code.',
   session_full: `${MAX_RECEIVER_COUNT} phones are watching already. Remove one on the boat phone.`,
+  receiver_removed: 'The skipper removed this phone. To let it back in, stop sharing aboard and share again.',
   own_session: 'This is the boat phone. Enter the code on the phone that goes ashore.',
   invalid_request: 'The server refused what you entered. Check it and try again.',
 };
