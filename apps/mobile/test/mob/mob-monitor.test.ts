@@ -67,3 +67,40 @@ test('a closed event does not return after a restart', async () => {
   await phone.restartApp();
   expect(getEvent(phone)).toBeNull();
 });
+
+test.each([
+  { ageMs: 4 * MINUTE_MS, accuracyM: 5, delayMs: 2000, expectedLat: 50 },
+  { ageMs: 180 * MINUTE_MS, accuracyM: 5, delayMs: 2000, expectedLat: 50.3 },
+  { ageMs: 6 * MINUTE_MS, accuracyM: 5, delayMs: 7 * MINUTE_MS, expectedLat: 50 },
+  { ageMs: 0, accuracyM: 900, delayMs: 2000, expectedLat: 50.3 },
+  { ageMs: 0, accuracyM: 60, delayMs: MINUTE_MS, expectedLat: 50 },
+])(
+  'a mark with ageMs=$ageMs and accuracyM=$accuracyM, then a fix after $delayMs ms, targets lat=$expectedLat',
+  async ({ ageMs, accuracyM, delayMs, expectedLat }) => {
+    const phone = await startPhoneWithoutFix();
+    await phone.simulator.emitFix({ lat: 50, lon: -2, accuracyM });
+    await phone.simulator.advanceTime(ageMs);
+    phone.services.mob.markPosition();
+    await phone.simulator.advanceTime(delayMs);
+    await phone.simulator.emitFix({ lat: 50.3, lon: -2, accuracyM: 5 });
+    expect(listPositions(phone).map(([lat]) => lat)).toEqual([50, 50.3]);
+    expect(getTargetMark(getEvent(phone)).position.lat).toBe(expectedLat);
+  },
+);
+
+test('taps made before the database loads join the stored event', async () => {
+  const phone = await startPhoneWithoutFix();
+  await markAt(phone, 50);
+  await phone.simulator.setPhoneState({ isDatabaseFailing: true });
+  await phone.restartApp();
+  await markAt(phone, 50.1);
+  await phone.simulator.setPhoneState({ isDatabaseFailing: false });
+  await markAt(phone, 50.2);
+  await phone.simulator.advanceTime(30_000);
+  expect(getTargetMark(getEvent(phone)).position.lat).toBe(50);
+  await phone.restartApp();
+  expect(listPositions(phone).map(([lat]) => lat)).toEqual([50, 50.1, 50.2]);
+  phone.services.mob.closeEvent();
+  await phone.restartApp();
+  expect(getEvent(phone)).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { isFixAccurate } from '@skipper/anchor';
 import { formatAge, formatClockTimeWithSeconds, formatDuration, formatPosition, SECOND_MS } from '@skipper/geo';
 import { useState, type ReactNode } from 'react';
 import { LocationPrompt } from '../../components/LocationPrompt';
@@ -48,12 +49,15 @@ function MarkCard({ mark }: { mark: MobMark }): ReactNode {
 }
 
 export function MobDetails({ event, guidance }: { event: MobEvent; guidance: MobGuidance }): ReactNode {
-  const { mark, staleFixAgeMs, elapsedMs } = guidance;
+  const { mark, fix, staleFixAgeMs, elapsedMs } = guidance;
   const { mob } = useServices();
   const timeZone = useTimeZone();
-  const distance = useUnits().formatRange(guidance.distanceM);
+  const { formatRange } = useUnits();
+  const distance = formatRange(guidance.distanceM);
   const bearing = formatBearing(guidance.bearingDeg);
-  const color = staleFixAgeMs === null ? 'text' : 'textSecondary';
+  const accuracyWarning = fix && !isFixAccurate(fix) ? `Poor GPS: ±${formatRange(fix.accuracyM).text}` : null;
+  const fixWarning = staleFixAgeMs === null ? accuracyWarning : `No GPS: last known, ${formatAge(staleFixAgeMs)}`;
+  const color = fixWarning === null ? 'text' : 'textSecondary';
 
   const periodIndex = Math.floor(elapsedMs / ANNOUNCEMENT_INTERVAL_MS);
   const [announcement, setAnnouncement] = useState({ periodIndex: -1, text: '' });
@@ -73,7 +77,7 @@ export function MobDetails({ event, guidance }: { event: MobEvent; guidance: Mob
         <Readout label="Distance" size="large" color={color} widthShare={0.6} quantity={distance} />
         <Readout label="Bearing" size="medium" color={color} widthShare={0.4} quantity={bearing} />
       </Row>
-      {staleFixAgeMs !== null && <Banner tone="warning" title={`No GPS: last known, ${formatAge(staleFixAgeMs)}`} />}
+      {fixWarning !== null && <Banner tone="warning" title={fixWarning} />}
       {mark && <MarkCard mark={mark} />}
       {markOptions.length > 1 && (
         <Choice

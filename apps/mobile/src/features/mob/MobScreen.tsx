@@ -57,7 +57,7 @@ function OpenEventScreen({ event }: { event: MobEvent }): ReactNode {
       />
     </View>
   );
-  const subtitle = position ? `GPS ±${units.formatRange(position.accuracyM).text}` : 'Waiting for GPS';
+  const subtitle = position ? `Mark ±${units.formatRange(position.accuracyM).text}` : 'Waiting for GPS';
   const compass = (
     <FontScaleLimit maximum={1.15}>
       <MobCompass guidance={guidance} />

@@ -4,11 +4,11 @@ import type { CoreServices } from '../create-core-services';
 import { createEventChannel, type Subscribe } from '../runtime/event-channel';
 import type { ReadonlyStore } from '../runtime/store';
 import { getInstant } from '../runtime/time';
-import { loadOpenEvent, saveEvent } from './mob-repository';
-import { addMark, attachFix, type MobEvent } from './mob-state';
+import { loadOpenEvents, saveEvent } from './mob-repository';
+import { addMark, attachFix, mergeEvents, type MobEvent } from './mob-state';
 
 interface MobChange {
-  readonly type: 'marked' | 'fix-attached' | 'target-selected' | 'recovered';
+  readonly type: 'marked' | 'fix-attached' | 'merged' | 'target-selected' | 'recovered';
   readonly event: MobEvent;
 }
 
@@ -58,8 +58,13 @@ export function createMobMonitor(
   });
   persistence.loadState(
     'mob',
-    (orm) => loadOpenEvent(orm, getInstant(clock)),
-    (event) => store.setState(store.getState() ?? event, true),
+    (orm) => loadOpenEvents(orm, getInstant(clock)),
+    (storedEvents) => {
+      const openEvent = store.getState();
+      const events = storedEvents.filter(({ id }) => id !== openEvent?.id).concat(openEvent ?? []);
+      if (events.length > 1) applyChange('merged', events.reduce(mergeEvents));
+      else store.setState(events[0] ?? null, true);
+    },
   );
 
   return {

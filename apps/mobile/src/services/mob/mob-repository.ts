@@ -1,4 +1,4 @@
-import { desc, eq, isNull } from 'drizzle-orm';
+import { eq, isNull, notInArray } from 'drizzle-orm';
 import type { Orm } from '../../db/database';
 import { mobEvents, mobMarks } from '../../db/schema/mob';
 import type { Instant } from '../runtime/time';
@@ -15,17 +15,22 @@ function convertRowToMark(row: typeof mobMarks.$inferSelect, now: Instant): MobM
   };
 }
 
-export async function loadOpenEvent(orm: Orm, now: Instant): Promise<MobEvent | null> {
-  const [event] = await orm
-    .select({ id: mobEvents.id, startedAtMs: mobEvents.startedAtMs, targetMarkId: mobEvents.targetMarkId })
+/** Oldest first. There are several only after an event was opened while the database could not be read. */
+export async function loadOpenEvents(orm: Orm, now: Instant): Promise<MobEvent[]> {
+  const eventRows = await orm
+    .select()
     .from(mobEvents)
     .where(isNull(mobEvents.recoveredAtMs))
-    .orderBy(desc(mobEvents.startedAtMs));
-  if (!event) return null;
-  const rows = await orm.select().from(mobMarks).where(eq(mobMarks.eventId, event.id)).orderBy(mobMarks.markIndex);
-  return { ...event, marks: rows.map((row) => convertRowToMark(row, now)) };
+    .orderBy(mobEvents.startedAtMs);
+  const events = [];
+  for (const { id, startedAtMs, targetMarkId } of eventRows) {
+    const markRows = await orm.select().from(mobMarks).where(eq(mobMarks.eventId, id)).orderBy(mobMarks.markIndex);
+    events.push({ id, startedAtMs, targetMarkId, marks: markRows.map((row) => convertRowToMark(row, now)) });
+  }
+  return events;
 }
 
+/** Also deletes each event whose marks were all merged into this one. */
 export async function saveEvent(
   orm: Orm,
   { marks, ...event }: MobEvent & { updatedAtMs: number; recoveredAtMs: number | null },
@@ -36,4 +41,5 @@ export async function saveEvent(
     const row = { id, eventId, updatedAtMs, markIndex, markedAtMs: markedAt.timeMs, isAwaitingFix, ...position };
     await orm.insert(mobMarks).values(row).onConflictDoUpdate({ target: mobMarks.id, set: row });
   }
+  await orm.delete(mobEvents).where(notInArray(mobEvents.id, orm.select({ id: mobMarks.eventId }).from(mobMarks)));
 }
