@@ -167,3 +167,31 @@ test('with a full disk the alarm rings and the app says what is not saved', asyn
   await expect(phone.getText(/Not saved: .*MOB position/)).toBeVisible();
   await phone.tapButtons('Acknowledge');
 });
+
+test('a screen that throws leaves the monitor, the alarm screen and MOB working', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await armAlarm(phone);
+  // Fault injection: formatting the invalid date of this anchorage throws, and React logs that error.
+  await phone.page.evaluate(() => {
+    const logError = console.error;
+    console.error = (...args) => String(args[0]).includes('date is invalid') || logError(...args);
+    const { getUTCMonth } = Date.prototype;
+    Date.prototype.getUTCMonth = function () {
+      if (Number.isNaN(this.getTime())) throw new RangeError('date is invalid');
+      return getUTCMonth.call(this);
+    };
+  });
+  await phone.simulator.executeSql(
+    `INSERT INTO anchor_watches (id, updated_at_ms, name, notes, lat, lon, radius_m, dropped_at_ms, armed_at_ms, ended_at_ms)
+     VALUES ('corrupt', 0, 'Corrupt', '', 50, -5, 40, 9e15, 9e15, 9e15)`,
+  );
+  await phone.tapButtons('Back', 'Anchorage History');
+  await expect(phone.getText('This screen could not be shown')).toBeVisible();
+  await emitFixesAt(phone, 60, 3);
+  expect(await phone.simulator.getAlarmOutput()).toEqual({ isPlaying: true });
+  await expect(phone.getText('Anchor dragging')).toBeVisible();
+  await phone.tapButtons('Acknowledge');
+  await expect(phone.getText('Still dragging')).toBeVisible();
+  await phone.tapButtons('MOB');
+  await expect(phone.getReadout('Distance, 0 metres')).toBeVisible();
+});

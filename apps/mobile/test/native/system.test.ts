@@ -10,6 +10,7 @@ import { createNativePermissionProvider } from '../../src/platform/native/permis
 import { createNativePressureSensor } from '../../src/platform/native/pressure-sensor';
 import { createNativeSecretStore } from '../../src/platform/native/secret-store';
 import { createNativeSqlDriver } from '../../src/platform/native/sql-driver';
+import { reportUncaughtErrorsAsNonFatal } from '../../src/platform/native/uncaught-errors';
 import { createNativeTcpClient } from '../../src/platform/native/tcp-client';
 import { createAsyncStubs, createListenerStub, createLoggerStub, emitEvent } from './library-stubs';
 
@@ -165,3 +166,12 @@ test.each([
     expect(listener.onClose).toHaveBeenCalledTimes(expectedCloseCount);
   },
 );
+
+test('a fatal exception in an event handler is reported as non-fatal', () => {
+  const defaultHandler = vi.fn();
+  const setGlobalHandler = vi.fn();
+  reportUncaughtErrorsAsNonFatal({ getGlobalHandler: () => defaultHandler, setGlobalHandler });
+  const error = new Error('onPress failed');
+  setGlobalHandler.mock.lastCall[0](error, true);
+  expect(defaultHandler.mock.calls).toEqual([[error, false]]);
+});

@@ -20,7 +20,7 @@ import { createAlarmTheme, ThemeContext, useTheme } from '../../ui/theme/theme';
 import { READOUT_FONT_SIZE } from '../../ui/theme/tokens';
 import { PulsingBell } from './PulsingBell';
 
-const MINIMUM_TALL_HEIGHT_DP = 660;
+const MINIMUM_TALL_HEIGHT_DP = 740;
 
 export function AlarmOverlay({ alarm }: { alarm: Alarm }): ReactNode {
   const { alarms } = useServices();
@@ -53,7 +53,7 @@ export function AlarmOverlay({ alarm }: { alarm: Alarm }): ReactNode {
         </HeaderRow>
         <ScreenBody footer={acknowledgeButton}>
           <Column justify="center" style={{ flexGrow: 1 }}>
-            {isTall && <PulsingBell />}
+            <FaultBoundary>{isTall && <PulsingBell />}</FaultBoundary>
             <Text role="heading" weight="bold" align="center" style={{ fontSize, lineHeight: fontSize * 1.15 }}>
               {alarm.title}
             </Text>
