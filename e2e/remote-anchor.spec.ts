@@ -7,11 +7,12 @@ async function pairPhones(openPhone, server) {
   await armAlarm(boat);
   await boat.tapButtons('Share remotely', 'Buy Premium');
   const code = (await boat.getReadout('Pairing code').getAttribute('aria-label')).slice(-6);
-  const shore = await openPhone({ serverUrl: server.url });
+  const shore = await openPhone({ serverUrl: server.url, state: { volume: 0.2 } });
   await shore.tapButtons('Pair');
   await shore.fillFields({ Code: `${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase() });
   await shore.tapButtons('Join');
   await expect(shore.getReadout('Distance to anchor, 0 metres, holding')).toBeVisible();
+  await expect(shore.getText('Volume is low')).toBeVisible();
   await expect(shore.getText('Push is not set up')).toBeHidden();
   return { boat, shore };
 }

@@ -2,7 +2,7 @@ import type { AlarmSound } from './alarm-player';
 import type { Unsubscribe } from './subscription';
 
 export interface LocalNotification {
-  /** Showing or scheduling an id again replaces the earlier notification. */
+  /** Showing or scheduling an id again replaces the earlier notification, whether pending or delivered. */
   readonly id: string;
   readonly title: string;
   readonly body: string;

@@ -50,7 +50,7 @@ export function createCoreServices(systemPlatform: Platform): CoreServices {
     platform,
     lifecycle,
     ready,
-    alarms: createAlarmService({ platform, lifecycle, notifications, settings, ticker }),
+    alarms: createAlarmService({ platform, lifecycle, notifications, ready, settings, ticker }),
     database,
     location: createLocationService({ platform, lifecycle, permissions, ready }),
     notifications,

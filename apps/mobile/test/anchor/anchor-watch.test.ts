@@ -180,3 +180,37 @@ test('a database that cannot be opened is reported, and its watch resumes when i
   await emitFixesAt(phone, 60);
   expect(listRingingTitles(phone)).toEqual(['Anchor dragging']);
 });
+
+test('the watchdog rings when the screen goes off before the background session starts', async () => {
+  const phone = await startTestPhone();
+  await phone.services.permissions.requestAlarmPermissions();
+  phone.services.anchor.dropAnchor(ANCHOR, { radiusM: 40 });
+  await phone.simulator.setAppState('background');
+  phone.services.anchor.armWatch();
+  await phone.simulator.setAppState('terminated');
+  await phone.simulator.advanceTime(90_000);
+  expect(listNotificationTitles(phone)).toEqual(['Anchor watch stopped']);
+});
+
+test('a watchdog that is acknowledged without resuming the watch rings again', async () => {
+  const phone = await startArmedPhone();
+  await phone.simulator.setAppState('terminated');
+  await phone.simulator.advanceTime(90_000);
+  await phone.simulator.setAppState('background');
+  await phone.simulator.respondToNotification({ id: 'anchor-alarm/watchdog', action: 'acknowledge' });
+  await phone.simulator.setAppState('terminated');
+  await phone.simulator.advanceTime(90_000);
+  expect(listNotificationTitles(phone)).toEqual(['Anchor watch stopped', 'Anchor watch stopped']);
+});
+
+test.each([
+  ['deleting all data', (phone) => phone.services.deletion.deleteAllData()],
+  ['a restart', (phone) => phone.restartApp()],
+])('%s during a sound restores the volume', async (_, interruptSound) => {
+  const phone = await startArmedPhone({ state: { volume: 0.3 } });
+  phone.services.alarms.testSound();
+  await phone.waitUntilIdle();
+  await interruptSound(phone);
+  expect(phone.state.getState().volume).toBe(0.3);
+  expect(phone.hardware.speaker.output.getState()).toEqual({ sound: null, isVibrating: false });
+});

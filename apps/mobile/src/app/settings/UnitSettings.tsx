@@ -16,7 +16,7 @@ function UnitChoice<Kind extends keyof UnitPreferences>(props: {
       label={props.label}
       options={Object.entries<string>(props.labels).map(([value, label]) => ({ value, label }))}
       value={useUnits().preferences[props.kind]}
-      onChange={(unit) => setting.setValue({ ...setting.getState(), [props.kind]: unit })}
+      onChange={(unit) => setting.updateValue((units) => ({ ...units, [props.kind]: unit }))}
     />
   );
 }

@@ -55,7 +55,7 @@ export const SafetyBanners = memo(function SafetyBanners(props: { showsRingingAl
         <Banner
           tone="warning"
           title="Your saved data could not be opened"
-          message={`Nothing was erased. Alarms and MOB still work. Free some space or update the app. ${unsavedText}`}
+          message={`Nothing was erased. Alarms and MOB still work, but check that yours are set. Free some space or update the app. ${unsavedText}`}
         />
       )}
       {!hasLoadFailed && unsavedText !== '' && (

@@ -1,6 +1,7 @@
 import { computeDistanceM } from '@skipper/geo';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
+import { ReadinessIssues } from '../../components/ReadinessIssues';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
 import { Button } from '../../ui/controls/Button';
@@ -11,7 +12,7 @@ import { Caption } from '../../ui/text/Text';
 import { DistanceSummary } from './DistanceSummary';
 import { OutlookButton } from './OutlookButton';
 import { RadiusSuggestions } from './RadiusSuggestions';
-import { ReadinessIssues, SoundTest } from './ReadinessPanel';
+import { SoundTest } from './SoundTest';
 import type { AnchorStatus } from './use-anchor-status';
 import type { WatchForm } from './use-watch-form';
 

@@ -1,5 +1,6 @@
 import { computeBearingDeg, computeDistanceM, formatAge, HOUR_MS, MINUTE_MS } from '@skipper/geo';
 import { memo, type ReactNode } from 'react';
+import { ReadinessIssues } from '../../components/ReadinessIssues';
 import { createQuantity, formatBearing } from '../../format/unit-formatter';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
@@ -13,8 +14,8 @@ import { Caption } from '../../ui/text/Text';
 import { useUnits } from '../../ui/units';
 import { DistanceSummary } from './DistanceSummary';
 import { OutlookButton } from './OutlookButton';
-import { ReadinessIssues, SoundTest } from './ReadinessPanel';
 import { SharingFault } from './SharePanel';
+import { SoundTest } from './SoundTest';
 import type { AnchorStatus } from './use-anchor-status';
 
 const SHORT_SPAN_MS = 10 * MINUTE_MS;

@@ -1,21 +1,27 @@
+import { MINUTE_MS } from '@skipper/geo';
 import type { ReactNode } from 'react';
+import { ReadinessIssues } from '../../components/ReadinessIssues';
+import { usePolling } from '../../hooks/use-polling';
 import { useServices } from '../../hooks/use-services';
 import { useSettingsAction } from '../../hooks/use-settings-action';
 import { useStore } from '../../hooks/use-store';
 import { Banner } from '../../ui/feedback/Banner';
 import { Caption } from '../../ui/text/Text';
 
-/** Says what this phone cannot do with its present permissions. */
+/** Says what this phone cannot do with its present permissions and settings. */
 export function ReceiverLimits({ canReceivePush }: { canReceivePush: boolean }): ReactNode {
-  const { permissions, platform } = useServices();
+  const { anchorReadiness, permissions, platform } = useServices();
   const statuses = useStore(permissions.store);
+  const issues = useStore(anchorReadiness.store).filter((issue) => issue.affectsReceiver);
+  usePolling(anchorReadiness.checkReadiness, MINUTE_MS);
   const action = useSettingsAction('app');
   return (
     <>
-      {statuses.notifications !== 'granted' && (
+      <ReadinessIssues issues={issues} />
+      {statuses.notifications === 'undetermined' && (
         <Banner
-          tone="alarm"
-          title="Notifications are blocked"
+          tone="warning"
+          title="Notifications are not allowed yet"
           message="No alert can ring while this app is closed."
           action={action}
         />

@@ -62,8 +62,9 @@ export function createAccountService(
   const updateState = (): void => store.setState(computeState());
 
   function updateAccount(changes: Partial<StoredAccount>): void {
-    const account = { ...storedAccount.getState(), ...changes };
-    if (JSON.stringify(account) !== JSON.stringify(storedAccount.getState())) storedAccount.setValue(account);
+    const applyChanges = (account: StoredAccount): StoredAccount => ({ ...account, ...changes });
+    const account = storedAccount.getState();
+    if (JSON.stringify(applyChanges(account)) !== JSON.stringify(account)) storedAccount.updateValue(applyChanges);
   }
 
   const storeServerAccount = ({ email, entitlement }: Account): void => updateAccount({ email, entitlement });
@@ -104,7 +105,7 @@ export function createAccountService(
   storedAccount.subscribe(updateState);
   void ready.then(() => {
     lifecycle.addCleanup(purchaseProvider.subscribeToPurchases(() => void refreshAccount()));
-    return refreshAccount();
+    return settings.loaded.then(refreshAccount);
   });
   lifecycle.addCleanup(
     device.subscribeToForeground(() => Math.abs(clock.getTimeMs() - lastRefreshMs) > HOUR_MS && void refreshAccount()),

@@ -18,10 +18,16 @@ export interface DeletionService {
 }
 
 export function createDeletionService(
-  { database, lifecycle, platform }: Pick<CoreServices, 'database' | 'lifecycle' | 'platform'>,
+  {
+    alarms,
+    database,
+    lifecycle,
+    notifications,
+    platform,
+  }: Pick<CoreServices, 'alarms' | 'database' | 'lifecycle' | 'notifications' | 'platform'>,
   { deletionResult, restartServices }: ServiceOptions,
 ): DeletionService {
-  const { alarmPlayer, authClient, fileStore } = platform;
+  const { authClient, fileStore } = platform;
   const store = createStore(() => ({ hasFailed: deletionResult === 'failed', isServerPending: false }));
 
   const completeDeletion = createRepeatingTask(lifecycle, 'completeDeletion', async () => {
@@ -33,8 +39,6 @@ export function createDeletionService(
 
   const steps: (() => unknown)[] = [
     authClient.queueDeletion,
-    () => alarmPlayer.setVibration(false),
-    alarmPlayer.stopSound,
     () => platform.locationProvider.setMode({ isWatchingPosition: false, backgroundSession: null }),
     () => platform.periodicTask.setEnabled(false),
     platform.notificationScheduler.cancelAllNotifications,
@@ -47,6 +51,9 @@ export function createDeletionService(
   return {
     store,
     async deleteAllData() {
+      // A sound or a notification that is still starting would otherwise outlive the services that can stop it.
+      await alarms.closeOutput();
+      await notifications.flushNotifications();
       if (lifecycle.isStopped()) return;
       lifecycle.stopServices();
       await database.closeDatabase();

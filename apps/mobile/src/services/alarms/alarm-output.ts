@@ -6,14 +6,15 @@ import type { SettingsService } from '../settings/settings-service';
 
 /**
  * Returns a function that sets the sound, with vibration and full volume; null stops them and restores the volume.
- * Repeating a sound resumes a player that the system paused.
+ * Repeating a sound resumes a player that the system paused. The promise resolves when the player has the new state.
  */
 export function createAlarmOutput(dependencies: {
   player: AlarmPlayer;
   lifecycle: Lifecycle;
+  ready: Promise<void>;
   settings: SettingsService;
-}): (sound: AlarmSound | null) => void {
-  const { player, lifecycle, settings } = dependencies;
+}): (sound: AlarmSound | null) => Promise<void> {
+  const { player, lifecycle, ready, settings } = dependencies;
   const volumeToRestore = settings.defineSetting({
     key: 'alarmVolumeToRestore',
     scope: 'device',
@@ -22,6 +23,7 @@ export function createAlarmOutput(dependencies: {
     description: 'alarm state',
   });
   let requestedSound: AlarmSound | null = null;
+  let lastChange = Promise.resolve();
 
   async function raiseVolume(): Promise<void> {
     const volume = await player.getVolume();
@@ -42,11 +44,15 @@ export function createAlarmOutput(dependencies: {
     requestedSound ? player.playSound(requestedSound).finally(raiseVolume) : player.stopSound().then(restoreVolume),
   );
 
+  // The previous process may have died with the volume raised. `ready` lets its alarms resume first.
+  void Promise.all([settings.loaded, ready]).then(() => volumeToRestore.getState() !== null && void applySound());
+
   return (sound) => {
-    if (sound === null && requestedSound === null) return;
+    if (sound === null && requestedSound === null) return lastChange;
     const hasToggled = sound === null || requestedSound === null;
     requestedSound = sound;
-    void applySound();
+    lastChange = applySound();
     if (hasToggled) lifecycle.runTask('setVibration', () => player.setVibration(sound !== null));
+    return lastChange;
   };
 }

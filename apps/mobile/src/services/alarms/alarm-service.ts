@@ -40,6 +40,8 @@ export interface AlarmService {
   removeAlarm(id: string): void;
   acknowledgeAlarm(id: string): void;
   testSound(sound?: AlarmSound): void;
+  /** Stops the sound and restores the volume, before the services stop. No later alarm sounds. */
+  closeOutput(): Promise<void>;
   readonly subscribeToEvents: Subscribe<AlarmEvent>;
 }
 
@@ -47,13 +49,14 @@ export function createAlarmService(dependencies: {
   platform: Platform;
   lifecycle: Lifecycle;
   notifications: NotificationService;
+  ready: Promise<void>;
   settings: SettingsService;
   ticker: Ticker;
 }): AlarmService {
-  const { platform, lifecycle, notifications, settings, ticker } = dependencies;
+  const { platform, lifecycle, notifications, ready, settings, ticker } = dependencies;
   const store = createStore<readonly Alarm[]>(() => []);
   const events = createEventChannel<AlarmEvent>(lifecycle, 'alarm');
-  const setOutput = createAlarmOutput({ player: platform.alarmPlayer, lifecycle, settings });
+  const setOutput = createAlarmOutput({ player: platform.alarmPlayer, lifecycle, ready, settings });
   const storedAlarms = settings.defineSetting({
     key: 'ringingAlarms',
     scope: 'device',
@@ -63,9 +66,10 @@ export function createAlarmService(dependencies: {
   });
   let soundTest: { sound: AlarmSound; cancelTimer: Unsubscribe } | null = null;
   let unsubscribeFromTicks: Unsubscribe | null = null;
+  let isOutputClosed = false;
 
   function updateOutput(alarms = store.getState()): void {
-    setOutput(alarms.find((alarm) => alarm.isRinging)?.sound ?? soundTest?.sound ?? null);
+    if (!isOutputClosed) void setOutput(alarms.find((alarm) => alarm.isRinging)?.sound ?? soundTest?.sound ?? null);
   }
 
   function stopSoundTest(): void {
@@ -120,6 +124,10 @@ export function createAlarmService(dependencies: {
       stopSoundTest();
       dispatchAction({ type: 'acknowledge', id, monotonicTimeMs: platform.clock.getMonotonicTimeMs() });
       events.emitEvent({ type: 'acknowledged', alarm });
+    },
+    closeOutput() {
+      isOutputClosed = true;
+      return setOutput(null);
     },
     testSound(sound = 'alarm') {
       soundTest?.cancelTimer();

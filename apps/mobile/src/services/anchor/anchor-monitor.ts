@@ -48,6 +48,8 @@ export type AnchorEvent =
 
 export interface AnchorMonitor {
   readonly store: ReadonlyStore<AnchorState>;
+  /** Resolves once store reflects the stored watch, so never while the database cannot be read. */
+  readonly loaded: Promise<void>;
   /** Events of an armed watch. `resumed` follows a restart. */
   readonly subscribeToEvents: Subscribe<AnchorEvent>;
   /** Marks the anchor without arming. Has no effect while a watch exists. */
@@ -89,11 +91,11 @@ export function createAnchorMonitor(dependencies: Omit<CoreServices, 'database' 
     }
   }
 
-  function startMonitoring(): void {
+  function startMonitoring({ isHeadlessRestart }: { isHeadlessRestart: boolean }): void {
     armedSubscriptions = [
       location.requestBackgroundSession({ title: 'Anchor watch', needsFixes: true }),
       ticker.subscribeToTicks((now) => dispatchAction({ type: 'tick', now })),
-      startWatchdog(dependencies, WATCHDOG_NOTIFICATION),
+      startWatchdog(dependencies, WATCHDOG_NOTIFICATION, { isScheduled: isHeadlessRestart }),
     ];
   }
 
@@ -118,16 +120,20 @@ export function createAnchorMonitor(dependencies: Omit<CoreServices, 'database' 
   }
 
   location.subscribeToFixes((fix) => dispatchAction({ type: 'fix', fix }));
-  persistence.loadState('anchor-watch', loadOpenWatch, (stored) => {
-    if (!stored || store.getState().watch) return;
-    dispatchAction({ type: 'resume', watch: stored.watch, causes: storedCauses.getState(), now: getInstant(clock) });
-    if (!getArmedWatch(stored)) return;
-    startMonitoring();
-    events.emitEvent({ type: 'resumed', ...stored });
-  });
+  const loaded = new Promise<void>((resolve) =>
+    persistence.loadState('anchor-watch', loadOpenWatch, (stored) => {
+      resolve();
+      if (!stored || store.getState().watch) return;
+      dispatchAction({ type: 'resume', watch: stored.watch, causes: storedCauses.getState(), now: getInstant(clock) });
+      if (!getArmedWatch(stored)) return;
+      startMonitoring({ isHeadlessRestart: !device.isForeground() });
+      events.emitEvent({ type: 'resumed', ...stored });
+    }),
+  );
 
   return {
     store,
+    loaded,
     subscribeToEvents: events.addListener,
     dropAnchor({ lat, lon }, values) {
       if (store.getState().watch) return;
@@ -150,7 +156,7 @@ export function createAnchorMonitor(dependencies: Omit<CoreServices, 'database' 
       if (!watch || watch.armedAtMs !== null) return;
       const armedWatch = setWatch({ ...watch, armedAtMs: clock.getTimeMs() });
       notifications.cancelNotification(NOT_ARMED_NOTIFICATION.id);
-      startMonitoring();
+      startMonitoring({ isHeadlessRestart: false });
       events.emitEvent({ type: 'armed', watch: armedWatch });
     },
     endWatch() {

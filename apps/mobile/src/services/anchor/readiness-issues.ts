@@ -18,6 +18,8 @@ export interface ReadinessIssue {
   readonly settingsPage?: SystemSettingsPage;
   /** The anchor cannot be watched with the screen off, so arming is refused. */
   readonly isBlocking?: boolean;
+  /** It also keeps a receiver from ringing. */
+  readonly affectsReceiver?: boolean;
   isPresent(input: ReadinessInput): boolean;
 }
 
@@ -54,6 +56,7 @@ const READINESS_ISSUES: readonly ReadinessIssue[] = [
     title: 'Notifications are blocked',
     remedy: 'Allow them, or nothing can wake you if the phone stops the app.',
     settingsPage: 'notifications',
+    affectsReceiver: true,
     isPresent: ({ device, permissions }) =>
       permissions.notifications === 'denied' || device?.isAlarmChannelBlocked === true,
   },
@@ -66,12 +69,14 @@ const READINESS_ISSUES: readonly ReadinessIssue[] = [
   {
     title: 'Volume is low',
     remedy: 'Turn the volume up, then test the sound.',
+    affectsReceiver: true,
     isPresent: ({ volume }) => volume !== null && volume < LOW_VOLUME,
   },
   {
     title: 'Battery optimisation is on',
     remedy: 'Set this app to “Unrestricted”, or the phone may stop it overnight.',
     settingsPage: 'battery-optimization',
+    affectsReceiver: true,
     isPresent: ({ device }) => device?.isBatteryOptimized === true,
   },
   {

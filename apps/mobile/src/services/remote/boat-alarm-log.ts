@@ -28,8 +28,9 @@ export interface BoatAlarmLog {
   listAlarms(): BoatAlarm[];
   /** Drops the cleared ones among the alarms that the server has accepted. */
   confirmAlarms(postedAlarms: readonly BoatAlarm[]): void;
-  /** Starts again from the alarms that exist now. */
-  resetLog(): void;
+  /** Records each active alarm that has no occurrence, such as one raised before sharing started or resumed. */
+  recordMissingAlarms(): void;
+  clearLog(): void;
 }
 
 export function createBoatAlarmLog(
@@ -55,7 +56,14 @@ export function createBoatAlarmLog(
   return {
     recordAlarm: (id) =>
       occurrences.setValue([...occurrences.getState().filter((other) => other.id !== id), createOccurrence(id)]),
-    resetLog: () => occurrences.setValue(alarms.store.getState().map(({ id }) => createOccurrence(id))),
+    recordMissingAlarms() {
+      const recorded = occurrences.getState();
+      const missing = alarms.store
+        .getState()
+        .filter(({ id, isCauseActive }) => isCauseActive && !recorded.some((other) => other.id === id));
+      if (missing.length > 0) occurrences.setValue([...recorded, ...missing.map(({ id }) => createOccurrence(id))]);
+    },
+    clearLog: () => occurrences.setValue([]),
     listAlarms: () =>
       occurrences.getState().flatMap(({ id, occurrenceId, raisedAtMs, distanceM }) => {
         const cause = CAUSES_BY_ALARM_ID[id];

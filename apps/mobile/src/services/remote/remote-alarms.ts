@@ -54,7 +54,8 @@ export interface RemoteAlarms {
   raiseAlert(code: string, alert: Pick<RemoteAlert, 'id' | 'type' | 'distanceM'>): void;
   /** Takes the server's list, newest first. */
   syncAlerts(code: string, alerts: readonly RemoteAlert[]): void;
-  removeAlarms(): void;
+  /** Silences the alarms of a watch that has ended. One from the boat's next watch rings until it is acknowledged. */
+  removeAlarms(code: string): void;
 }
 
 export function createRemoteAlarms(
@@ -85,14 +86,17 @@ export function createRemoteAlarms(
     alarms.clearAlarmCause(alarm.id);
     alarms.raiseAlarm(alarm);
     if (type === 'test') alarms.clearAlarmCause(alarm.id);
-    knownAlerts.setValue([...knownAlerts.getState(), { alertId, code, type }].slice(-MAXIMUM_KNOWN_ALERT_COUNT));
+    knownAlerts.updateValue((known) => [...known, { alertId, code, type }].slice(-MAXIMUM_KNOWN_ALERT_COUNT));
   };
 
-  alarms.subscribeToEvents((event) => {
-    const alert = knownAlerts
+  const findLatestAlert = (alarmId: string): { code: string; alertId: string } | undefined =>
+    knownAlerts
       .getState()
-      .filter(({ type }) => getAlarmId(type) === event.alarm.id)
+      .filter(({ type }) => getAlarmId(type) === alarmId)
       .at(-1);
+
+  alarms.subscribeToEvents((event) => {
+    const alert = findLatestAlert(event.alarm.id);
     if (alert && event.type === 'acknowledged') sendAcknowledgement(alert);
   });
 
@@ -110,8 +114,11 @@ export function createRemoteAlarms(
         if (!alerts.some((alert) => alert.type === type && alert.isActive)) alarms.clearAlarmCause(getAlarmId(type));
       }
     },
-    removeAlarms() {
-      for (const { id } of alarms.store.getState()) if (getToolId(id) === REMOTE_TOOL_ID) alarms.removeAlarm(id);
+    removeAlarms(code) {
+      for (const { id } of alarms.store.getState().filter((alarm) => getToolId(alarm.id) === REMOTE_TOOL_ID)) {
+        if ((findLatestAlert(id)?.code ?? code) === code) alarms.removeAlarm(id);
+        else alarms.clearAlarmCause(id);
+      }
     },
   };
 }

@@ -36,9 +36,9 @@ export interface RemotePublisher {
 
 export function createRemotePublisher(
   dependencies: PosterDependencies &
-    Pick<CoreServices, 'persistence' | 'ready' | 'settings'> & { account: AccountService; outbox: SessionOutbox },
+    Pick<CoreServices, 'settings'> & { account: AccountService; outbox: SessionOutbox },
 ): RemotePublisher {
-  const { account, alarms, anchor, outbox, persistence, ready, settings } = dependencies;
+  const { account, alarms, anchor, outbox, settings } = dependencies;
   const { callEndpoint } = dependencies.platform.remoteSessionClient;
   const store = createStore<PublisherState>(() => ({ code: null, fault: null, session: null }));
   const alarmLog = createBoatAlarmLog(dependencies);
@@ -80,6 +80,7 @@ export function createRemotePublisher(
     if (shared.code === store.getState().code) return;
     stopPoster?.();
     store.setState({ code: shared.code, fault: null, session: null });
+    alarmLog.recordMissingAlarms();
     stopPoster = startStatusPoster(dependencies, { code: shared.code, alarmLog, onResult: handlePostResult });
   }
 
@@ -90,7 +91,7 @@ export function createRemotePublisher(
   }
 
   anchor.subscribeToEvents(reconcileSharing);
-  void ready.then(() => persistence.store.getState().hasLoadFailed || reconcileSharing());
+  void Promise.all([settings.loaded, anchor.loaded]).then(reconcileSharing);
   alarms.subscribeToEvents(({ type, alarm }) => {
     if (type === 'raised' && isAnchorAlarm(alarm) && sharedWatch.getState()) alarmLog.recordAlarm(alarm.id);
   });
@@ -117,7 +118,7 @@ export function createRemotePublisher(
         await account.refreshAccount();
         return callEndpoint('createSession', { body });
       });
-      alarmLog.resetLog();
+      alarmLog.clearLog();
       sharedWatch.setValue({ watchId, code });
       reconcileSharing();
     },

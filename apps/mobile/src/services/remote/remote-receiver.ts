@@ -83,22 +83,27 @@ export function createRemoteReceiver(
     remoteAlarms.syncAlerts(code, session.alerts);
   }
 
-  async function findNextWatch(): Promise<void> {
-    const { sessions } = await client.callEndpoint('listSessions', {}).catch(() => ({ sessions: [] }));
+  /** Follows the watch that replaced endedCode. The server clears rememberReceivers of the ended session then. */
+  async function followNextWatch(endedCode: string): Promise<void> {
+    const { sessions } = await client.callEndpoint('listSessions', {});
     const next = sessions.find(
       ({ role, state, code }) => role === 'receiver' && state !== 'ended' && !outbox.hasRequest(code),
     );
-    if (next && pairing.getState()?.endReason) updatePairing(next.code, {});
+    if (next && pairing.getState()?.code === endedCode) updatePairing(next.code, {});
   }
 
   const pollSession = createRepeatingTask(lifecycle, 'pollSession', async () => {
-    if (!getWatchedCode() && pairing.getState()?.isRemembered) await findNextWatch();
+    const lastPairing = pairing.getState();
+    if (lastPairing?.endReason === 'ended') await followNextWatch(lastPairing.code).catch(() => undefined);
     const code = getWatchedCode();
     if (!code) return pairing.getState()?.isRemembered ? POLL_INTERVAL_MS : null;
     try {
       const session = await client.callEndpoint('getSession', { params: { code } });
-      if (code === getWatchedCode()) applySession(session);
-      return session.isStale
+      if (session.state === 'ended') await followNextWatch(code);
+      if (code !== getWatchedCode()) return 0;
+      applySession(session);
+      // A session reads as stale before the server raises its alert.
+      return session.alerts.some(({ type, isActive }) => type === 'boat_silent' && isActive)
         ? POLL_INTERVAL_MS
         : clampNumber(STALE_AFTER_MS - session.updateAgeMs, RETRY_DELAY_MS, POLL_INTERVAL_MS);
     } catch (error) {
@@ -128,10 +133,11 @@ export function createRemoteReceiver(
   }
 
   pairing.subscribe((value, previousValue) => {
-    if (getWatchedCode(value) === getWatchedCode(previousValue)) return;
+    const previousCode = getWatchedCode(previousValue);
+    if (getWatchedCode(value) === previousCode) return;
     for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
     store.setState(createState(null));
-    if (getWatchedCode(previousValue)) remoteAlarms.removeAlarms();
+    if (previousCode) remoteAlarms.removeAlarms(previousCode);
     if (!getWatchedCode(value)) return;
     subscriptions = [
       location.requestBackgroundSession({ title: 'Remote anchor', needsFixes: false }),

@@ -39,7 +39,7 @@ export function createSessionOutbox(
         .callEndpoint(name, { params: { code } })
         .then(() => true, isSessionClosedError);
       if (!isDone) return RETRY_DELAY_MS;
-      requests.setValue(requests.getState().filter((request) => request.code !== code));
+      requests.updateValue((queue) => queue.filter((request) => request.code !== code));
     }
     return null;
   });
@@ -49,7 +49,7 @@ export function createSessionOutbox(
     sendRequests,
     hasRequest: (code) => requests.getState().some((request) => request.code === code),
     enqueueRequest(request) {
-      requests.setValue([...requests.getState(), request]);
+      requests.updateValue((queue) => [...queue, request]);
       void sendRequests();
     },
   };

@@ -20,6 +20,8 @@ interface SettingDefinition<Value> {
 export interface Setting<Value> extends ReadonlyStore<Value> {
   /** Takes effect at once and is saved in the background. */
   setValue(value: Value): void;
+  /** For a value derived from the previous one. Before `loaded`, the pure update is applied again to the stored value. */
+  updateValue(update: (value: Value) => Value): void;
 }
 
 export interface SettingsService {
@@ -38,6 +40,8 @@ export function createSettingsService(dependencies: {
   const { clock, persistence } = dependencies;
   const storedValues = createStore<Record<string, unknown>>(() => ({}));
   let valuesSetSinceLoadStart: Record<string, unknown> = {};
+  /** null after the first load. */
+  let deferredUpdates: { key: string; applyUpdate: () => void }[] | null = [];
 
   function loadSettings(onLoad?: () => void): void {
     valuesSetSinceLoadStart = {};
@@ -46,7 +50,11 @@ export function createSettingsService(dependencies: {
       (orm) => orm.select().from(userSettings).unionAll(orm.select().from(deviceSettings)),
       (rows) => {
         const loadedValues = Object.fromEntries(rows.map(({ id, value }) => [id, value]));
-        storedValues.setState({ ...loadedValues, ...valuesSetSinceLoadStart });
+        const updates = deferredUpdates ?? [];
+        const unsetValues = Object.fromEntries(updates.map(({ key }) => [key, undefined]));
+        deferredUpdates = null;
+        storedValues.setState({ ...unsetValues, ...loadedValues, ...valuesSetSinceLoadStart });
+        for (const { applyUpdate } of updates) applyUpdate();
         onLoad?.();
       },
     );
@@ -63,7 +71,7 @@ export function createSettingsService(dependencies: {
     storedValues.subscribe((values, previousValues) => {
       if (values[key] !== previousValues[key]) store.setState(parseValue(), true);
     });
-    return {
+    const setting: Setting<Value> = {
       getState: store.getState,
       subscribe: store.subscribe,
       setValue(value) {
@@ -72,9 +80,16 @@ export function createSettingsService(dependencies: {
           orm.insert(table).values(row).onConflictDoUpdate({ target: table.id, set: row }),
         );
         valuesSetSinceLoadStart[key] = value;
+        deferredUpdates &&= deferredUpdates.filter((update) => update.key !== key);
         storedValues.setState({ [key]: value });
       },
+      updateValue(update) {
+        if (!deferredUpdates) return setting.setValue(update(store.getState()));
+        deferredUpdates.push({ key, applyUpdate: () => setting.updateValue(update) });
+        storedValues.setState({ [key]: update(store.getState()) });
+      },
     };
+    return setting;
   }
 
   return { defineSetting, loaded: new Promise(loadSettings), reloadSettings: () => loadSettings() };
