@@ -171,3 +171,13 @@ test('parseCoordinates inverts formatPosition, also within other text', () => {
     { numRuns: 3000 },
   );
 });
+
+test.each(['50N45.1 1W18.4', 'N50,45.1,W1,18.4', '50,45.1N 1,18.4W', 'N50.5 30 W1 18', 'N50.5S E1.3W'])(
+  'a fragment of %s is not read as a position',
+  (text) => expect(() => parseCoordinates(text)).toThrow('unclear which numbers'),
+);
+
+test.each(['Wind W 15 kn, at 50.7521, -1.3076', 'geo:0,0?q=50.7521,-1.3076(me@home)'])(
+  'the text around the decimal degrees of %s is ignored',
+  (text) => expect(parseCoordinates(text)).toEqual({ lat: 50.7521, lon: -1.3076 }),
+);

@@ -4,6 +4,8 @@ import * as geo from '../src';
 
 test.each([
   ['parseLengthM', '6½', 'ft', 1.9812],
+  ['parseLengthM', '6¹⁄₂ ft', 'm', 1.9812],
+  ['parseDistanceNm', '1852 fathoms', 'nm', 1.8288],
   ['parseLengthM', '6-1/2 FEET', 'm', 1.9812],
   ['parseLengthM', '¾ fathom', 'm', 1.3716],
   ['parseLengthM', `6'-6''`, 'm', 1.9812],

@@ -11,7 +11,7 @@ export function normalizeText(text: string, maxLength: number): string {
   return text
     .replace(/[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g, '')
     .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
-    .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC')}`)
+    .replace(/[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]{1,2}[/\u2044][₀-₉]{1,2}/g, (fraction) => ` ${fraction.normalize('NFKC')}`)
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[\u2010-\u2015\u2212\ufe58\ufe63]/g, '-')
     .replace(/[\u2044\u2215]/g, '/')

@@ -27,6 +27,7 @@ const METERS_PER_FOOT = METERS_PER_LENGTH_UNIT.ft;
 const METER_PATTERN = /^(?:m|mtrs?|met(?:re|er)s?)$/i;
 const FOOT_PATTERN = /^(?:'|ft|foot|feet)$/i;
 const YARD_PATTERN = /^(?:yd|yard)s?$/i;
+const FATHOM_PATTERN = /^(?:fm|fth|fthm|ftm|fath|fathom)s?$/i;
 
 export const LENGTH: QuantityDefinition = {
   unitHint: 'm, ft or fathoms',
@@ -37,7 +38,7 @@ export const LENGTH: QuantityDefinition = {
     { pattern: FOOT_PATTERN, factor: METERS_PER_FOOT, subunits: ['in'], pluralName: 'Feet' },
     { pattern: /^(?:"|ins?|inch(?:es)?)$/i, factor: METERS_PER_INCH, pluralName: 'Inches' },
     { pattern: YARD_PATTERN, factor: 3 * METERS_PER_FOOT, subunits: ['ft'] },
-    { pattern: /^(?:fm|fth|fthm|ftm|fath|fathom)s?$/i, factor: 6 * METERS_PER_FOOT, subunits: ['ft'] },
+    { pattern: FATHOM_PATTERN, factor: 6 * METERS_PER_FOOT, subunits: ['ft'] },
   ],
 };
 
@@ -53,6 +54,7 @@ export const DISTANCE: QuantityDefinition = {
     { pattern: METER_PATTERN, factor: 1 / METERS_PER_NM },
     { pattern: FOOT_PATTERN, factor: METERS_PER_FOOT / METERS_PER_NM },
     { pattern: YARD_PATTERN, factor: (3 * METERS_PER_FOOT) / METERS_PER_NM },
+    { pattern: FATHOM_PATTERN, factor: (6 * METERS_PER_FOOT) / METERS_PER_NM },
   ],
 };
 

@@ -43,7 +43,7 @@ function readParameters(link: string, names: string): string {
 
 /** Removes the label and prefix of "loc:50,-1(Berth)". In a link, a sole comma is always the separator. */
 function removeLabel(value: string): string {
-  return value.replace(/^loc:|^.*[@|]|\(.*$/g, '').replace(/^([^,]*)[,~](?=[^ ,][^,]*$)/, '$1, ');
+  return value.replace(/^loc:|^.*[@|](?= ?[+-]?\d)|\(.*$/g, '').replace(/^([^,]*)[,~](?=[^ ,][^,]*$)/, '$1, ');
 }
 
 /** Returns the marker of a map link, otherwise its centre, or null when it has no coordinates. */

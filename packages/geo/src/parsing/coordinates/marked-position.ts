@@ -102,7 +102,13 @@ function trimOuterAngle({ angle, isPrefixed }: MarkedAngle, innerText: string, n
 }
 
 function extractAngleTexts(tokens: readonly Token[], { tokenIndex, first, second }: Candidate): TextPair {
-  if (first.isPrefixed !== second.isPrefixed) return [first.angle.text, second.angle.text];
+  if (first.isPrefixed !== second.isPrefixed) {
+    // In "50N45.1 1W18.4", the candidate "N45.1 1W" is a fragment of another notation.
+    const neighbors = [tokens[tokenIndex - 1], tokens[tokenIndex + CANDIDATE_TOKEN_COUNT]];
+    if (neighbors.some((neighbor) => neighbor && neighbor.type !== 'word'))
+      throw new InputError(UNCLEAR_POSITION_MESSAGE);
+    return [first.angle.text, second.angle.text];
+  }
   if (first.isPrefixed) {
     return [first.angle.text, trimOuterAngle(second, first.angle.text, tokens[tokenIndex + CANDIDATE_TOKEN_COUNT])];
   }

@@ -18,6 +18,11 @@ function findAngleMarker(tokens: readonly Token[], markerType: Token['type']): T
   );
 }
 
+/** Beside a pair of precise decimal degrees, a number such as that of "wind W 15" is surrounding text. */
+function convertImpreciseAngleToWord(token: Token): Token {
+  return token.type === 'angle' && !/\.\d{4}|°/.test(token.text) ? { ...token, type: 'word' } : token;
+}
+
 function describeMissingPosition(tokens: readonly Token[]): string {
   const angleCount = tokens.filter(({ type }) => type === 'angle').length;
   const marker = findAngleMarker(tokens, 'hemisphere') ?? findAngleMarker(tokens, 'label');
@@ -41,8 +46,9 @@ export function parseTextPosition(normalizedText: string, hasLink = false): Posi
   const text = normalizeMarks(normalizedText.replace(QUOTED_NUMBERS_PATTERN, '$2'));
   const tokens = tokenizeCoordinates(text);
   let position = parseHemispherePosition(tokens);
-  if (position) return requireSinglePosition(position, findPrecisePositions(text));
-  if (!findAngleMarker(tokens, 'hemisphere')) {
+  const precisePositions = findPrecisePositions(text);
+  if (position) return requireSinglePosition(position, precisePositions);
+  if (!findAngleMarker(precisePositions.length > 0 ? tokens.map(convertImpreciseAngleToWord) : tokens, 'hemisphere')) {
     if (/(?:^|[^a-z ]|\b(?:lat|long?|lng|latitude|longitude)) ?-[ -]\d/i.test(text)) {
       throw new InputError('The dash could be a minus sign. Put it right before its number, or remove it.');
     }
