@@ -33,31 +33,63 @@ export function isSlackWater(velocityKn: number): boolean {
   return roundNumber(Math.abs(velocityKn), 2) <= MAXIMUM_SLACK_SPEED_KN;
 }
 
-function scanEvents(station: CurrentStation, range: TimeRange): CurrentEvent[] {
-  const [slackBeforeFloodMin, floodTimeMin, slackBeforeEbbMin, ebbTimeMin, floodSpeedRatio, ebbSpeedRatio] =
-    station.offsets ?? IDENTITY_OFFSETS;
-  const paddedRange = padRange(range, DAY_MS);
-  const createSlack = (timestampMs: number, isBeforeEbb: boolean): CurrentEvent => ({
-    timestampMs: timestampMs + (isBeforeEbb ? slackBeforeEbbMin : slackBeforeFloodMin) * MINUTE_MS,
+/** An event of the reference station. isEbb is the direction of the stream at the event, or after a slack. */
+type ReferenceEvent = CurrentEvent & { readonly isEbb: boolean };
+
+function scanReferenceEvents(station: CurrentStation, range: TimeRange): ReferenceEvent[] {
+  const events = findRoots(station, 'zero', range).map(({ timestampMs, isDescending }): ReferenceEvent => ({
+    timestampMs,
     velocityKn: 0,
     type: 'slack',
     isMinimum: false,
-  });
-  const events = findRoots(station, 'zero', paddedRange).map((root) =>
-    createSlack(root.timestampMs, root.isDescending),
-  );
-  for (const { timestampMs, value, isDescending } of findRoots(station, 'turning-point', paddedRange)) {
-    const isEbb = value < 0;
+    isEbb: isDescending,
+  }));
+  for (const { timestampMs, value: velocityKn, isDescending } of findRoots(station, 'turning-point', range)) {
+    const isEbb = velocityKn < 0;
     const isMinimum = isDescending === isEbb;
-    const velocityKn = value * (isEbb ? ebbSpeedRatio : floodSpeedRatio);
-    if (!isSlackWater(value)) {
-      const offsetMs = (isEbb ? ebbTimeMin : floodTimeMin) * MINUTE_MS;
-      events.push({ timestampMs: timestampMs + offsetMs, velocityKn, type: isEbb ? 'ebb' : 'flood', isMinimum });
-    } else if (isMinimum) {
-      events.push({ ...createSlack(timestampMs, isEbb), velocityKn });
-    }
+    if (!isSlackWater(velocityKn))
+      events.push({ timestampMs, velocityKn, type: isEbb ? 'ebb' : 'flood', isMinimum, isEbb });
+    else if (isMinimum) events.push({ timestampMs, velocityKn, type: 'slack', isMinimum: false, isEbb });
   }
   return sortEvents(events);
+}
+
+function applyOffsets({ isEbb, ...event }: ReferenceEvent, offsets: CurrentOffsets): CurrentEvent {
+  const [slackBeforeFloodMin, floodTimeMin, slackBeforeEbbMin, ebbTimeMin, floodSpeedRatio, ebbSpeedRatio] = offsets;
+  const [slackOffsetMin, maximumOffsetMin] = isEbb
+    ? [slackBeforeEbbMin, ebbTimeMin]
+    : [slackBeforeFloodMin, floodTimeMin];
+  return {
+    ...event,
+    timestampMs: event.timestampMs + (event.type === 'slack' ? slackOffsetMin : maximumOffsetMin) * MINUTE_MS,
+    velocityKn: event.velocityKn * (isEbb ? ebbSpeedRatio : floodSpeedRatio),
+  };
+}
+
+/**
+ * Unequal offsets can move a turning point past a slack. Each is clamped between the slacks that surround it in
+ * events, which is in the reference station's order, and is dropped when those slacks leave no interval for it.
+ */
+function clampBetweenSlacks(events: readonly CurrentEvent[]): CurrentEvent[] {
+  function findBoundMs(index: number, step: 1 | -1): number {
+    const neighbor = events[index + step];
+    if (!neighbor) return step * Infinity;
+    return (neighbor.type === 'slack' ? neighbor.timestampMs : findBoundMs(index + step, step)) - step * MINUTE_MS;
+  }
+  return events.flatMap((event, index) => {
+    if (event.type === 'slack') return event;
+    const [earliestMs, latestMs] = [findBoundMs(index, -1), findBoundMs(index, 1)];
+    return earliestMs > latestMs
+      ? []
+      : { ...event, timestampMs: Math.min(Math.max(event.timestampMs, earliestMs), latestMs) };
+  });
+}
+
+function scanEvents(station: CurrentStation, range: TimeRange): CurrentEvent[] {
+  const events = scanReferenceEvents(station, padRange(range, DAY_MS));
+  return sortEvents(
+    clampBetweenSlacks(events.map((event) => applyOffsets(event, station.offsets ?? IDENTITY_OFFSETS))),
+  );
 }
 
 /** A quarter sine between slack water and a maximum, and a half cosine between other events. */

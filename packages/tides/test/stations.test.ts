@@ -175,3 +175,13 @@ test.each([
 test('resolveConstituent rejects an unknown name', () => {
   expect(() => resolveConstituent('MS7')).toThrow('MS7');
 });
+
+test.each(['PCT2286', 'PCT2071', 'ACT1466', 'PCT2006', 'ACT8811', 'PCT4416'])(
+  'subordinate current station %s, whose offsets are very unequal, has slack water between flood and ebb',
+  (stationCode) => {
+    const station = currentStations.find(({ id }) => id === `noaa/${stationCode}`);
+    const events = findCurrentEvents(station, { startMs: Date.UTC(2027, 5, 1), endMs: Date.UTC(2027, 6, 1) });
+    expect(events.length).toBeGreaterThan(100);
+    expect(events.map(({ type }) => type).join(' ')).not.toMatch(/flood ebb|ebb flood/);
+  },
+);
