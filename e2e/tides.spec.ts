@@ -189,6 +189,8 @@ test('a saved pilot book rule stays readable after Premium lapses', async ({ ope
   await phone.getRadio('Before').first().click();
   await phone.tapButtons('Save');
   await expect(phone.getText('Saved in My gates')).toBeVisible();
+  await phone.tapButtons('Back');
+  await expect(phone.getButton('Tide Gate, Alderney Race, Closed')).toBeVisible();
 
   await phone.simulator.setPhoneState({ isOnline: false, ownsPremium: false, wallClockOffsetMs: 500 * 86_400_000 });
   await phone.restartApp();

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@skipper/geo';
 import { findGateSchedule, loadTideStations } from '@skipper/tides';
 import { expect, test } from 'vitest';
+import { summarizeGates } from '../../src/features/tide-gate/gate-status';
 import { startTestPhone } from '../support/test-phone';
 
 const START_MS = Date.UTC(2027, 5, 9);
@@ -37,7 +38,7 @@ test('after a restart the selected station loads from its stored copy, and favou
 
 test('a stored copy from another data version is replaced', async () => {
   const { tideSources } = (await startTestPhone()).services;
-  tideSources.stationCache.setValue({ dataVersion: 'older', station: { id: DOVER.id, name: 'Stale' } });
+  tideSources.stationCache.setValue({ dataVersion: 'older', stations: [{ id: DOVER.id, name: 'Stale' }] });
   expect((await tideSources.loadSource(DOVER)).name).toBe('Dover');
 });
 
@@ -78,4 +79,27 @@ test('an impossible almanac is rejected and leaves the saved one unchanged', asy
   const extremes = ALMANAC.extremes.map((extreme) => ({ ...extreme, heightM: 10 - extreme.heightM }));
   await expect(tideAlmanacs.saveAlmanac({ ...ALMANAC, extremes }, id)).rejects.toThrow('must be the higher');
   expect(await tideAlmanacs.findAlmanac(id)).toMatchObject(ALMANAC);
+});
+
+test('the summary of the saved gates uses cached stations only, and is absent when a state is unknown', async () => {
+  const phone = await startTestPhone();
+  const loadBadge = async () =>
+    summarizeGates(await phone.services.tideGates.cachedGatesQuery.loadResult(), START_MS)?.badge;
+  const { tideGates } = phone.services;
+  await tideGates.saveGate({ name: 'Bar', sourceReference: DOVER, condition: { ...SILL, chartedDepthM: 9 } });
+  await tideGates.gatesQuery.loadResult();
+  expect(await loadBadge()).toBe('Passable');
+  await tideGates.saveGate({ name: 'Sill', sourceReference: BERGEN, condition: SILL });
+  expect(await loadBadge()).toBeUndefined();
+  await tideGates.gatesQuery.loadResult();
+  await phone.restartApp();
+  expect(await loadBadge()).toBe('1/2 open');
+});
+
+test('the station cache is bounded and never evicts the selected station', async () => {
+  const { tideSources } = (await startTestPhone()).services;
+  tideSources.pickSource({ reference: DOVER });
+  for (const { id } of (await loadTideStations()).slice(0, 20)) await tideSources.loadSource({ kind: 'station', id });
+  expect(tideSources.stationCache.getState().stations).toHaveLength(16);
+  expect(tideSources.requiresStationAsset(DOVER)).toBe(false);
 });

@@ -28,6 +28,13 @@ export function useTideSource(reference: TideSourceReference | null): TideSource
   return { reference, source: isLoading ? null : (value ?? null), isLoading, hasFailed };
 }
 
+/** The selected source, or null when loading it would evaluate the station asset. */
+export function useCachedTideSource(): TideSource | null {
+  const { requiresStationAsset, selection, stationCache } = useServices().tideSources;
+  const reference = useStore(selection);
+  return useTideSource(useStore(stationCache, () => requiresStationAsset(reference)) ? null : reference).source;
+}
+
 /** The state of a TideSourceField: the picked source, or else defaultReference, or else the skipper's present source. */
 export function useTideSourceField(defaultReference?: TideSourceReference): TideSourceFieldState {
   const { tideSources } = useServices();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTideSource } from '../../components/tides/use-tide-source';
+import { useCachedTideSource } from '../../components/tides/use-tide-source';
 import type { TileProps } from '../../components/tools/tool-descriptor';
 import { ToolTile } from '../../components/tools/ToolTile';
 import { useLiveQuery } from '../../hooks/use-async-value';
@@ -12,10 +12,8 @@ import { useOutlook } from './use-outlook';
 
 /** Evaluates neither the station asset nor a GRIB codec. A count that omits the wind for that reason ends in "+". */
 function AdviceCountTile({ tool }: TileProps): ReactNode {
-  const { grib, tideSources } = useServices();
-  const reference = useStore(tideSources.selection);
-  const isCached = useStore(tideSources.stationCache, (cache) => cache?.station.id === reference?.id);
-  const { source } = useTideSource(isCached || reference?.kind === 'almanac' ? reference : null);
+  const { grib } = useServices();
+  const source = useCachedTideSource();
   const includesWind = useLiveQuery(grib.files).value?.length === 0;
   const { outlook } = useOutlook(source, { includesWind });
   const advice = listAdvice(outlook, createOutlookFormatter(useUnits(), outlook.range.startMs, useTimeZone()));

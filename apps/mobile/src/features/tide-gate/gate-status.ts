@@ -1,5 +1,12 @@
-import { DAY_MS, formatClockTime, formatDuration, formatWeekday } from '@skipper/geo';
-import { findGateSchedule, getGateStatus, type Gate, type GateSchedule, type GateStatus } from '@skipper/tides';
+import { DAY_MS, formatClockTime, formatDuration, formatWeekday, HOUR_MS } from '@skipper/geo';
+import {
+  findGateSchedule,
+  getGateStatus,
+  padRange,
+  type Gate,
+  type GateSchedule,
+  type GateStatus,
+} from '@skipper/tides';
 
 /** Longer than a cycle of springs and neaps. */
 const SEARCH_DAY_COUNT = 16;
@@ -42,4 +49,18 @@ export function describeGateStatus(schedule: GateSchedule, nowMs: number, timeZo
       ? `No change in the next ${SEARCH_DAY_COUNT} days`
       : `No tide data after ${formatClockTime(untilMs, timeZone)} ${formatWeekday(untilMs, timeZone)}`;
   return { state, title, changeMs: null, detail };
+}
+
+/** Returns null when gates is empty, or when the state of any gate is unknown at nowMs. */
+export function summarizeGates(
+  gates: readonly (Gate & { readonly name: string })[],
+  nowMs: number,
+): { badge: string; summary: string } | null {
+  const range = padRange({ startMs: nowMs, endMs: nowMs }, HOUR_MS);
+  const states = gates.map((gate) => getGateStatus(findGateSchedule(gate, range), nowMs).state);
+  const [firstGate] = gates;
+  if (!firstGate || states.includes('unknown')) return null;
+  const openCount = states.filter((state) => state === 'open').length;
+  if (gates.length > 1) return { badge: `${openCount}/${gates.length} open`, summary: 'Saved gates' };
+  return { badge: openCount > 0 ? 'Passable' : 'Closed', summary: firstGate.name };
 }

@@ -3,12 +3,10 @@ import type { TideSource } from '@skipper/tides';
 import { useMemo, type ReactNode } from 'react';
 import { useTidePoints } from '../../components/tides/curve-points';
 import { EXTREME_NAMES, formatPredictedTime, joinDetails } from '../../components/tides/tide-text';
-import { useTideSource } from '../../components/tides/use-tide-source';
+import { useCachedTideSource } from '../../components/tides/use-tide-source';
 import type { TileProps } from '../../components/tools/tool-descriptor';
 import { ToolTile } from '../../components/tools/ToolTile';
 import { createQuantity } from '../../format/unit-formatter';
-import { useServices } from '../../hooks/use-services';
-import { useStore } from '../../hooks/use-store';
 import { useRoundedTimeMs, useTimeZone } from '../../hooks/use-time';
 import { Sparkline } from '../../ui/charts/Sparkline';
 import { Readout } from '../../ui/text/Readout';
@@ -41,13 +39,7 @@ function NextExtremeTile({ tool, source }: TileProps & { source: TideSource }): 
   );
 }
 
-/** Shows a station only from stationCache, so that Home never evaluates the station asset. */
 export function TidesTile({ tool }: TileProps): ReactNode {
-  const { selection, stationCache } = useServices().tideSources;
-  const reference = useStore(selection);
-  const cachedStationId = useStore(stationCache, (cache) => cache?.station.id);
-  const { source } = useTideSource(
-    reference?.kind === 'almanac' || reference?.id === cachedStationId ? reference : null,
-  );
+  const source = useCachedTideSource();
   return source ? <NextExtremeTile tool={tool} source={source} /> : <ToolTile tool={tool} />;
 }

@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { LiveQuery } from '../../db/database';
 import { tideAlmanacs, tideGates } from '../../db/schema/tides';
 import type { BaseServices } from '../create-base-services';
+import type { ReadonlyStore } from '../runtime/store';
 import type { Vessel } from '../vessels/vessel-service';
 import type { TideSourceService } from './tide-source-service';
 
@@ -13,6 +14,8 @@ export type GateValues = Pick<SavedGate, 'name' | 'sourceReference' | 'condition
 export interface TideGateService {
   /** By name, each with its source loaded and with the active vessel's dimension where it follows the vessel. */
   readonly gatesQuery: LiveQuery<SavedGate[]>;
+  /** Like gatesQuery, but a source that requires the station asset is null. */
+  readonly cachedGatesQuery: LiveQuery<SavedGate[]>;
   /** Creates a gate when gateId is absent, and returns its id. */
   saveGate(values: GateValues, gateId?: string): Promise<string>;
   deleteGate(gateId: string): Promise<void>;
@@ -34,7 +37,7 @@ export function createTideGateService(
 ): TideGateService {
   const { database, platform, tideSources, vessels } = dependencies;
 
-  async function loadGates(): Promise<SavedGate[]> {
+  async function loadGates(loadSource: TideSourceService['loadSource']): Promise<SavedGate[]> {
     const rows = await database.runQuery((orm) =>
       orm
         .select()
@@ -46,22 +49,31 @@ export function createTideGateService(
       rows.map(async (row) => ({
         ...row,
         condition: row.followsVessel ? applyVessel(row.condition, activeVessel) : row.condition,
-        source: await tideSources.loadSource(row.sourceReference),
+        source: await loadSource(row.sourceReference),
       })),
     );
   }
 
-  return {
-    gatesQuery: {
-      loadResult: loadGates,
-      subscribeToChanges(listener) {
-        const subscriptions = [
-          database.subscribeToTables([tideGates, tideAlmanacs], listener),
-          vessels.store.subscribe(listener),
-        ];
-        return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-      },
+  const createGatesQuery = (
+    loadSource: TideSourceService['loadSource'],
+    stores: readonly ReadonlyStore<unknown>[],
+  ): LiveQuery<SavedGate[]> => ({
+    loadResult: () => loadGates(loadSource),
+    subscribeToChanges(listener) {
+      const subscriptions = [
+        database.subscribeToTables([tideGates, tideAlmanacs], listener),
+        ...stores.map((store) => store.subscribe(listener)),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
+  });
+
+  return {
+    gatesQuery: createGatesQuery(tideSources.loadSource, [vessels.store]),
+    cachedGatesQuery: createGatesQuery(
+      (reference) => tideSources.loadSource(tideSources.requiresStationAsset(reference) ? null : reference),
+      [vessels.store, tideSources.stationCache],
+    ),
     async saveGate(values, gateId = platform.device.createUuid()) {
       const followsVessel = hasVesselDimension(values.condition, vessels.store.getState().activeVessel);
       const row = { ...values, followsVessel, id: gateId, updatedAtMs: platform.clock.getTimeMs() };

@@ -14,6 +14,8 @@ import { createEventChannel, type Subscribe } from '../runtime/event-channel';
 import type { ReadonlyStore } from '../runtime/store';
 import type { AlmanacRepository } from './almanac-repository';
 
+const MAXIMUM_CACHED_STATION_COUNT = 16;
+
 interface SourcePick {
   /** Identifies the field that opened the picker. Absent when the skipper changes the present source. */
   readonly requestId?: string;
@@ -23,13 +25,15 @@ interface SourcePick {
 export interface TideSourceService {
   /** The skipper's present source. Only the skipper's own pick sets it, however near a station is. */
   readonly selection: ReadonlyStore<TideSourceReference | null>;
-  /** A stored copy of the selected station, which loadSource uses without evaluating the station asset. */
-  readonly stationCache: ReadonlyStore<{ readonly station: TideStation } | null>;
+  /** Stored copies of the stations in use, which loadSource reads without evaluating the station asset. */
+  readonly stationCache: ReadonlyStore<{ readonly stations: readonly TideStation[] } | null>;
   readonly favoriteStationIds: ReadonlyStore<readonly string[]>;
   readonly subscribeToPicks: Subscribe<SourcePick>;
   /** A pick with a requestId also becomes the selection while there is none. */
   pickSource(pick: SourcePick): void;
   toggleFavorite(stationId: string): void;
+  /** True when loadSource would evaluate the station asset, which Home must not do. Changes with stationCache. */
+  requiresStationAsset(reference: TideSourceReference | null): boolean;
   /** Resolves to null when the source no longer exists. */
   loadSource(reference: TideSourceReference | null): Promise<TideSource | null>;
   createSourceQuery(reference: TideSourceReference | null): LiveQuery<TideSource | null>;
@@ -51,7 +55,7 @@ export function createTideSourceService(
     key: 'tideStationCache',
     scope: 'device',
     schema: v.nullable(
-      v.object({ dataVersion: v.literal(TIDE_DATA_VERSION), station: v.custom<TideStation>(Boolean) }),
+      v.object({ dataVersion: v.literal(TIDE_DATA_VERSION), stations: v.array(v.custom<TideStation>(Boolean)) }),
     ),
     defaultValue: null,
     description: 'tide station',
@@ -64,12 +68,22 @@ export function createTideSourceService(
     description: 'favourite stations',
   });
 
+  const findCachedStation = (stationId: string): TideStation | undefined =>
+    stationCache.getState()?.stations.find(({ id }) => id === stationId);
+
+  /** Evicts the oldest entry other than the selected station. */
+  function cacheStation(station: TideStation): void {
+    const stations = [...(stationCache.getState()?.stations ?? []), station];
+    if (stations.length > MAXIMUM_CACHED_STATION_COUNT) {
+      const evictedIndex = stations.findIndex(({ id }) => id !== selection.getState()?.id);
+      stations.splice(evictedIndex, 1);
+    }
+    stationCache.setValue({ dataVersion: TIDE_DATA_VERSION, stations });
+  }
+
   async function loadStation(stationId: string): Promise<TideStation | undefined> {
-    const cachedStation = stationCache.getState()?.station;
-    if (cachedStation?.id === stationId) return cachedStation;
-    const station = (await loadTideStations()).find(({ id }) => id === stationId);
-    if (station && selection.getState()?.id === stationId)
-      stationCache.setValue({ dataVersion: TIDE_DATA_VERSION, station });
+    const station = findCachedStation(stationId) ?? (await loadTideStations()).find(({ id }) => id === stationId);
+    if (station && !findCachedStation(stationId)) cacheStation(station);
     return station;
   }
 
@@ -88,6 +102,7 @@ export function createTideSourceService(
     stationCache,
     favoriteStationIds,
     loadSource,
+    requiresStationAsset: (reference) => reference?.kind === 'station' && !findCachedStation(reference.id),
     subscribeToPicks: picks.addListener,
     pickSource(pick) {
       if (pick.requestId === undefined || !selection.getState()) {
