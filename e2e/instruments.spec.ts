@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@skipper/geo';
 import { expect, test } from './support/fixtures';
 
 test('the sounder fills the depth fields, and the chosen GPS allowance is remembered', async ({ openPhone }) => {
@@ -19,4 +20,18 @@ test('the sounder fills the depth fields, and the chosen GPS allowance is rememb
   await phone.simulator.setPhoneState({ sounderDepthM: 2 });
   await phone.simulator.advanceTime(10_000);
   await expect(phone.getText('Depth 2.5 m · limit 3.0 m')).toBeVisible();
+});
+
+test('the outlook keeps the last sounder reading after the instruments are switched off', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.tapButtons('Boat instruments');
+  await phone.fillFields({ 'Gateway address': 'gateway.test' });
+  await phone.tapButtons('Connect', 'Back', "Tonight's outlook");
+  await phone.fillFields({ 'Depth now': '12' });
+  await phone.simulator.setPhoneState({ wallClockOffsetMs: 11 * MINUTE_MS });
+  await phone.simulator.advanceTime(15_000);
+  await expect(phone.getField('Depth now')).toHaveValue('7');
+  await phone.simulator.setPhoneState({ isGatewayOnline: false });
+  await phone.simulator.advanceTime(20_000);
+  await expect(phone.getText('Was 7.0 m at 19:53')).toBeVisible();
 });

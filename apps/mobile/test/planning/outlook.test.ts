@@ -85,6 +85,7 @@ test.each([
     'Depth is 2 d old',
     { sounding: { depthM: 7, measuredAtMs: nowMs - 2 * DAY_MS }, source: { ...source, predictHeightM: () => 5 } },
   ],
+  ['No sounder offset', { sounding: { depthM: 7, measuredAtMs: nowMs, sounder: { hasOffset: false } } }],
   ['No rode', { rodeM: null }],
   ['No draft', { vessel: { ...vessel, draftM: null } }],
   ['No tide', { source: null }],

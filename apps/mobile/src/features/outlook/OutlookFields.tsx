@@ -53,7 +53,7 @@ export function DepthField({ state, formatter }: { state: OutlookState; formatte
   useEffect(() => resetSupersededInput(), [isStale, usesSounder, enteredDepthM]);
   const soundingText =
     sounding && `${formatter.formatLength(sounding.depthM).text} at ${formatter.formatTime(sounding.measuredAtMs)}`;
-  const hint = state.sounderHint ?? (isStale ? `Was ${soundingText}` : 'From waterline');
+  const hint = state.sounderHint ?? (isStale || sounding?.sounder ? `Was ${soundingText}` : 'From waterline');
   return <NumberField label="Depth now" hint={hint} field={field} />;
 }
 

@@ -114,6 +114,8 @@ export function listDataGaps(outlook: AnchorOutlook, formatter: OutlookFormatter
   if (!sounding) addGap('depth', 'No depth', 'Enter the depth now');
   else if (range.startMs - measuredAtMs > DAY_MS)
     addGap('depth', `Depth is ${formatDuration(range.startMs - measuredAtMs)} old`, 'Measure it again');
+  if (sounding?.sounder?.hasOffset === false)
+    addGap('depth', 'No sounder offset', 'The water is deeper than it reads. Set it in Boat instruments');
   if (outlook.rodeM === null) addGap('rode', 'No rode', 'Enter how much is out');
   if (!outlook.vessel?.draftM) addGap('vessel', 'No draft', 'Set it in Vessels to check the keel');
   if (!outlook.boatLengthM) addGap('vessel', 'No boat length', 'The swing leaves it out');

@@ -1,7 +1,7 @@
 import { computeDistanceNm, HOUR_MS, MINUTE_MS, type Position, type TimeRange } from '@skipper/geo';
 import { CURVE_STEP_MS, type TideSource } from '@skipper/tides';
 import { range as createSequence } from 'd3-array';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStayRange } from '../../components/planning/use-stay-range';
 import { useActiveVessel } from '../../hooks/use-active-vessel';
 import { useApproximatePosition } from '../../hooks/use-approximate-position';
@@ -42,7 +42,7 @@ function useWindPoints(position: Position | null, range: TimeRange): AsyncValue<
 }
 
 export function useOutlook(source: TideSource | null, { includesWind }: { includesWind: boolean }): OutlookState {
-  const { anchor, location, stay } = useServices();
+  const { anchor, instruments, location, stay } = useServices();
   const vessel = useActiveVessel();
   const range = useStayRange();
   const watch = useStore(anchor.store, (state) => state.watch);
@@ -51,26 +51,31 @@ export function useOutlook(source: TideSource | null, { includesWind }: { includ
   const storedStay = useStore(stay.store);
   const marginM = useStore(stay.marginM);
   const rodeM = useStore(location.store, (fix) => resolveStay(storedStay, watch, watch ?? fix).rodeM);
-  const enteredSounding = useStore(location.store, (fix) => resolveStay(storedStay, watch, watch ?? fix).sounding);
-  const isEntryRecent = enteredSounding && range.startMs - enteredSounding.measuredAtMs < RECENT_SOUNDING_AGE_MS;
+  const storedSounding = useStore(location.store, (fix) => resolveStay(storedStay, watch, watch ?? fix).sounding);
+  const isEntryRecent =
+    storedSounding && !storedSounding.sounder && range.startMs - storedSounding.measuredAtMs < RECENT_SOUNDING_AGE_MS;
   const sounder = useSounderDepth();
   const { depthM: sounderDepthM, hint: sounderHint } = (isEntryRecent ? null : sounder) ?? {};
+  const hasOffset = instruments.getDepthOffset().source !== 'none';
+  const liveSounding = useMemo(
+    () =>
+      sounderDepthM === undefined
+        ? null
+        : { depthM: sounderDepthM, measuredAtMs: range.startMs, sounder: { hasOffset } },
+    [sounderDepthM, range, hasOffset],
+  );
+  const sounding = liveSounding ?? storedSounding;
+  // Stored once a minute, so that the advice remains after the instruments are switched off.
+  const storeLiveSounding = useEffectEvent(() => {
+    if (liveSounding) stay.updateStay({ sounding: liveSounding });
+  });
+  useEffect(() => storeLiveSounding(), [liveSounding?.measuredAtMs]);
   const { value: windPoints = NO_WIND_POINTS, isLoading } = useWindPoints(includesWind ? position : null, range);
   const stationDistanceNm = position && source?.station ? computeDistanceNm(position, source.station) : null;
-  const outlook = useMemo(() => {
-    const sounding =
-      sounderDepthM === undefined ? enteredSounding : { depthM: sounderDepthM, measuredAtMs: range.startMs };
-    return computeAnchorOutlook({
-      range,
-      sounding,
-      rodeM,
-      marginM,
-      vessel,
-      watch,
-      source,
-      stationDistanceNm,
-      windPoints,
-    });
-  }, [range, sounderDepthM, enteredSounding, rodeM, marginM, vessel, watch, source, stationDistanceNm, windPoints]);
+  const outlook = useMemo(
+    () =>
+      computeAnchorOutlook({ range, sounding, rodeM, marginM, vessel, watch, source, stationDistanceNm, windPoints }),
+    [range, sounding, rodeM, marginM, vessel, watch, source, stationDistanceNm, windPoints],
+  );
   return { outlook, position, sounderHint, isWindLoading: isLoading };
 }

@@ -32,6 +32,7 @@ export function connectToGateway(
   function openSocket(): void {
     const readChunk = createNmeaReader();
     closeSocket?.();
+    listener.onConnectionChange(false);
     scheduleCheck(SILENCE_TIMEOUT_MS);
     closeSocket = tcpClient.openSocket(address, {
       onConnect: () => listener.onConnectionChange(true),

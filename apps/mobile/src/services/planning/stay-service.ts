@@ -14,7 +14,14 @@ const MAXIMUM_SOUNDING_LEAD_MS = HOUR_MS;
 const staySchema = v.object({
   /** Where sounding and rodeM were entered. */
   position: v.nullable(v.object({ lat: v.number(), lon: v.number() })),
-  sounding: v.nullable(v.object({ depthM: v.number(), measuredAtMs: v.number() })),
+  sounding: v.nullable(
+    v.object({
+      depthM: v.number(),
+      measuredAtMs: v.number(),
+      /** Absent for an entered depth. */
+      sounder: v.optional(v.object({ hasOffset: v.boolean() })),
+    }),
+  ),
   rodeM: v.nullable(v.number()),
 });
 
