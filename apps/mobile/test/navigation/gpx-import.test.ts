@@ -30,3 +30,14 @@ test.each([
 ])('a file is refused with "%s"', async (message, createContent) => {
   await expect(readText(createContent())).rejects.toThrow(message);
 });
+
+test('track segments are joined across a short gap only', async () => {
+  const segments = [[50, 50.01], [], [50.011, 50.02], [50.2, 50.21]].map((latitudes) =>
+    latitudes.map((lat) => ({ lat, lon: -5 })),
+  );
+  const candidates = await readText(formatGpx({ tracks: [{ name: 'June', segments }] }));
+  expect(candidates.map(({ name, points }) => [name, points.length])).toEqual([
+    ['June, part 1', 4],
+    ['June, part 2', 2],
+  ]);
+});

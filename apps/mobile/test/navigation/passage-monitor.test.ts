@@ -58,3 +58,16 @@ test('SOG that swings between 4 and 8 kn averages 6 kn', async () => {
   }
   expect(getState().smoothedSogKn).toBeCloseTo(6, 0.8);
 });
+
+test.each([
+  [0.5, 'B'],
+  [5, 'D'],
+])('a boat that is on the last leg after %d h in the background steers to %s', async (hourCount, targetId) => {
+  const { phone, moveBoat, getState } = await startPassage();
+  await moveBoat(3, 0);
+  await phone.simulator.setAppState('background');
+  await phone.simulator.advanceTime(hourCount * HOUR_MS);
+  await moveBoat(3, 3);
+  await phone.simulator.setAppState('foreground');
+  expect(getState().progress.targetId).toBe(targetId);
+});

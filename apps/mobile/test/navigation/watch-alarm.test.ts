@@ -52,3 +52,13 @@ test('a stopped alarm never rings', async () => {
   await phone.simulator.advanceTime(30 * MINUTE_MS);
   expect(listNotificationTitles(phone)).toEqual([]);
 });
+
+test('without a background session, time in which the monotonic clock stopped counts toward the interval', async () => {
+  const phone = await startTestPhone({ state: { permissions: { notifications: true, backgroundLocation: false } } });
+  phone.services.watchAlarm.startInterval(20);
+  await phone.simulator.setPhoneState({ wallClockOffsetMs: 15 * MINUTE_MS });
+  await phone.simulator.advanceTime(5 * MINUTE_MS - 1000);
+  expect(listRingingTitles(phone)).toEqual([]);
+  await phone.simulator.advanceTime(1000);
+  expect(listRingingTitles(phone)).toEqual(['Watch alarm']);
+});

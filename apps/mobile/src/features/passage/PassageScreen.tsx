@@ -147,7 +147,6 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
     >
       <ScreenList
         data={waypoints}
-        keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
         ListFooterComponent={listFooter}
         renderItem={({ item, index }) => (

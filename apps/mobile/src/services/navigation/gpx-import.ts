@@ -1,10 +1,12 @@
 import {
+  computeDistanceM,
   GPX_TOO_LARGE_MESSAGE,
   InputError,
   MAX_GPX_SIZE_BYTES,
   parseGpx,
   projectToLocalPlane,
   type GpxPoint,
+  type GpxTrack,
 } from '@skipper/geo';
 import { strFromU8 } from 'fflate';
 import simplifyLine from 'simplify-js';
@@ -15,11 +17,29 @@ const IMPORT_PATH = 'cache/import/route.gpx';
 const MAXIMUM_WAYPOINT_COUNT = 10_000;
 /** A track becomes the route that stays within this distance of it. */
 const TRACK_TOLERANCE_M = 25;
+/** Track segments that lie further apart are not joined, because the boat's route between them is unknown. */
+const MAXIMUM_SEGMENT_GAP_M = 200;
 
 export interface ImportCandidate {
   readonly kind: 'Route' | 'Waypoints' | 'Track';
   readonly name: string;
   readonly points: readonly GpxPoint[];
+}
+
+function splitTrack({ name, segments }: GpxTrack, trackIndex: number): ImportCandidate[] {
+  const parts: (readonly GpxPoint[])[][] = [];
+  for (const segment of segments) {
+    if (!segment[0]) continue;
+    const part = parts.at(-1);
+    const lastPoint = part?.at(-1)?.at(-1);
+    if (lastPoint && computeDistanceM(lastPoint, segment[0]) <= MAXIMUM_SEGMENT_GAP_M) part?.push(segment);
+    else parts.push([segment]);
+  }
+  return parts.map((part, index) => ({
+    kind: 'Track',
+    name: (name ?? `Track ${trackIndex + 1}`) + (parts.length > 1 ? `, part ${index + 1}` : ''),
+    points: part.flat(),
+  }));
 }
 
 /** Returns what in the file could become a passage: each route, the loose waypoints, and each track. */
@@ -39,11 +59,7 @@ export async function readImportCandidates(fileStore: FileStore, file: ExternalF
         points,
       })),
       { kind: 'Waypoints', name: 'Imported waypoints', points: waypoints },
-      ...tracks.map(({ name, segments }, index) => ({
-        kind: 'Track' as const,
-        name: name ?? `Track ${index + 1}`,
-        points: segments.flat(),
-      })),
+      ...tracks.flatMap(splitTrack),
     ];
     if (candidates.every(({ points }) => points.length === 0))
       throw new InputError('The file has no route, waypoint or track.');

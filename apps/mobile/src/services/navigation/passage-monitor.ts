@@ -8,7 +8,7 @@ import type { CoreServices } from '../create-core-services';
 import type { LiveFix } from '../location/fix-filter';
 import type { ReadonlyStore } from '../runtime/store';
 import { computeAgeMs } from '../runtime/time';
-import { advanceProgress, progressSchema, type PassageProgress } from './passage-progress';
+import { advanceProgress, progressSchema, skipUnobservedLegs, type PassageProgress } from './passage-progress';
 import { loadPassage, type Passage } from './passage-repository';
 
 /** Long enough to average out waves. */
@@ -16,6 +16,8 @@ const SPEED_WINDOW_MS = MINUTE_MS;
 /** A fix that the boat could not have reached from the previous one changes no leg until the next fix confirms it. */
 const MAXIMUM_SPEED_KN = 40;
 const POSITION_NOISE_NM = 0.1;
+/** Bounds the speed between two fixes, as a multiple of the larger of the planned speed and the SOG. */
+const UNOBSERVED_SPEED_FACTOR = 1.25;
 
 export interface NavigationState {
   /** null unless under way. */
@@ -58,11 +60,12 @@ export function createPassageMonitor(
     const computeIntervalMs = (earlierFix: LiveFix): number => computeAgeMs(earlierFix.measuredAt, fix.measuredAt);
     recentFixes = [...recentFixes.filter((other) => other !== fix && computeIntervalMs(other) < SPEED_WINDOW_MS), fix];
     store.setState({ fix, smoothedSogKn: mean(recentFixes, ({ sogKn }) => sogKn) ?? null });
-    const isPlausible =
-      !previousFix ||
-      computeDistanceNm(previousFix, fix) <=
-        POSITION_NOISE_NM + (MAXIMUM_SPEED_KN * computeIntervalMs(previousFix)) / HOUR_MS;
-    if (isPlausible) setProgress(advanceProgress(passage.waypoints, progress, fix));
+    const from = previousFix ?? fix;
+    const intervalHours = computeIntervalMs(from) / HOUR_MS;
+    if (computeDistanceNm(from, fix) > POSITION_NOISE_NM + MAXIMUM_SPEED_KN * intervalHours) return;
+    const rangeNm = UNOBSERVED_SPEED_FACTOR * Math.max(passage.plannedSpeedKn, fix.sogKn ?? 0) * intervalHours;
+    const resumedProgress = progress && skipUnobservedLegs(passage.waypoints, progress, { from, to: fix, rangeNm });
+    setProgress(advanceProgress(passage.waypoints, resumedProgress, fix));
   }
 
   function reloadPassage(): void {

@@ -49,7 +49,7 @@ function computeDistanceToLegNm(from: Position, to: Position, boat: Position): n
   return Math.abs(computeCrossTrackDistanceNm(from, to, boat));
 }
 
-function findNearestTargetIndex(waypoints: readonly Waypoint[], boat: Position): number {
+function findNearestTargetIndex(waypoints: readonly Position[], boat: Position): number {
   const distancesNm = pairs(waypoints, (from, to) => computeDistanceToLegNm(from, to, boat));
   const nearestNm = min(distancesNm) ?? Infinity;
   const startDistanceNm = waypoints[0] ? computeDistanceNm(boat, waypoints[0]) : 0;
@@ -75,4 +75,26 @@ export function advanceProgress(
     [from, to] = [to, next];
   }
   return to === leg.to ? progress : { ...progress, targetId: to.id };
+}
+
+/**
+ * After a turn of over 90°, a waypoint that was rounded between two fixes is no longer astern. Activates the nearest
+ * of the legs that the boat can have reached by sailing at most rangeNm along the route between `from` and `to`.
+ */
+export function skipUnobservedLegs(
+  waypoints: readonly Waypoint[],
+  progress: PassageProgress,
+  { from, to, rangeNm }: { from: Position; to: Position; rangeNm: number },
+): PassageProgress {
+  const leg = getActiveLeg(waypoints, progress);
+  if (!leg || !progress.isApproaching) return progress;
+  const candidates: Waypoint[] = [];
+  let sailedNm = 0;
+  for (const waypoint of waypoints.slice(leg.index)) {
+    sailedNm += computeDistanceNm(candidates.at(-1) ?? from, waypoint);
+    candidates.push(waypoint);
+    if (sailedNm + computeDistanceNm(waypoint, to) > rangeNm) break;
+  }
+  const target = candidates[findNearestTargetIndex([leg.from, ...candidates], to) - 1] ?? leg.to;
+  return target === leg.to ? progress : { ...progress, targetId: target.id };
 }

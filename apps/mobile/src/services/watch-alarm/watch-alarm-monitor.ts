@@ -46,9 +46,12 @@ export interface WatchAlarmMonitor {
 }
 
 export function createWatchAlarmMonitor(
-  dependencies: Pick<CoreServices, 'alarms' | 'location' | 'notifications' | 'platform' | 'settings' | 'ticker'>,
+  dependencies: Pick<
+    CoreServices,
+    'alarms' | 'location' | 'notifications' | 'permissions' | 'platform' | 'settings' | 'ticker'
+  >,
 ): WatchAlarmMonitor {
-  const { alarms, location, notifications, settings, ticker } = dependencies;
+  const { alarms, location, notifications, permissions, settings, ticker } = dependencies;
   const { clock } = dependencies.platform;
   const store = createStore<Instant | null>(() => null);
   const intervalMin = settings.defineSetting({
@@ -87,11 +90,15 @@ export function createWatchAlarmMonitor(
   function handleTick(now: Instant): void {
     const deadline = store.getState();
     if (!deadline) return;
-    const remainingMs = deadline.monotonicTimeMs - now.monotonicTimeMs;
+    const monotonicRemainingMs = deadline.monotonicTimeMs - now.monotonicTimeMs;
+    const wallRemainingMs = deadline.timeMs - now.timeMs;
+    // Without a background session the phone can sleep, which stops the monotonic clock.
+    const canSleep = permissions.store.getState().backgroundLocation !== 'granted';
+    const remainingMs = canSleep ? Math.min(monotonicRemainingMs, wallRemainingMs) : monotonicRemainingMs;
     const dueStage = STAGES.filter(({ delayMs }) => remainingMs + delayMs <= 0).at(-1);
     if (dueStage) alarms.raiseAlarm(dueStage.alarm);
     // The stored deadline and the system's schedule are wall clock times, so they move with a change of that clock.
-    if (Math.abs(deadline.timeMs - now.timeMs - remainingMs) > CLOCK_CHANGE_THRESHOLD_MS) setRemainingTime(remainingMs);
+    if (Math.abs(wallRemainingMs - monotonicRemainingMs) > CLOCK_CHANGE_THRESHOLD_MS) setRemainingTime(remainingMs);
     for (const { delayMs, notificationId } of STAGES) {
       if (remainingMs + delayMs <= HANDOVER_MS && scheduledIds.delete(notificationId))
         notifications.cancelNotification(notificationId);
