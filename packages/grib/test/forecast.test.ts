@@ -37,6 +37,16 @@ test('converts units, and names wind and waves by origin and the current by dest
   });
 });
 
+test.each([0, undefined])('a zero gust at +0 h with intervalStartHour=%s is missing', async (intervalStartHour) => {
+  const forecast = await openForecast(
+    encodeGrib2Message({ parameter: 'windGust', computeValue: () => 0, forecastHour: 0, intervalStartHour }),
+    encodeGrib2Message({ parameter: 'windGust', computeValue: () => 30 * KNOT_MPS, forecastHour: 1 }),
+  );
+  const series = await forecast.sampleSeries(POSITION, [0, 0.5, 1].map(getTimeMs));
+  expect(series.map(({ gustKn }) => gustKn)).toEqual([null, null, expect.closeTo(30, 1)]);
+  expect(forecast.getLayerTimesMs('gust')).toEqual([getTimeMs(1)]);
+});
+
 test('interpolates vectors in time, and does not extrapolate', async () => {
   const forecast = await openForecast(
     encodeUniformSteps({

@@ -59,9 +59,17 @@ const sampleCombinedHeight: PairSampler = (windWaveGrid, swellGrid, lattice) => 
 const selectLongerTimeline = (preferred: Timeline, alternative: Timeline): Timeline =>
   alternative.length > preferred.length ? alternative : preferred;
 
+/** ICON and IFS give the gust as a maximum since the previous step, and fill it with zeros at the run's start. */
+function isPlaceholderGust(field: GribField): boolean {
+  const { parameter, referenceTimeMs, validTimeMs, intervalStartMs, packedData } = field;
+  if (parameter !== 'windGust' || validTimeMs !== referenceTimeMs) return false;
+  return intervalStartMs === validTimeMs || (packedData.bitsPerValue === 0 && packedData.scaling.offset === 0);
+}
+
 /** fields must be ordered by validTimeMs. A timeline is empty when the file lacks its parameters. */
 export function buildTimelines(fields: readonly GribField[]): Record<TimelineName, Timeline> {
-  const getFields = (parameter: GribParameter): GribField[] => fields.filter((field) => field.parameter === parameter);
+  const getFields = (parameter: GribParameter): GribField[] =>
+    fields.filter((field) => field.parameter === parameter && !isPlaceholderGust(field));
 
   function buildSingleTimeline(parameter: GribParameter): Timeline {
     return getFields(parameter).map((field) => ({
