@@ -15,31 +15,10 @@ import {
   startLogbookPhone,
 } from '../logbook/support/logbook-phone';
 import { insertRows, simulateLegs, storeEntitlement } from '../logbook/support/sample-logbook.mts';
+import { createBackup, readTables, restoreBackup, TABLE_NAMES } from './backup-phone';
 
-const TABLE_NAMES = BACKUP_TABLES.map(({ table }) => getTableName(table));
 /** Holds the signatures of zip records, at which a reader that searches for them would end the file. */
 const PHOTO_CONTENT = 'PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06';
-
-async function createBackup(phone) {
-  await phone.services.backup.createBackup();
-  expect(phone.services.backup.store.getState().result).toEqual({ type: 'backed-up' });
-  return new Uint8Array(await phone.sharedFiles.at(-1).arrayBuffer());
-}
-
-async function restoreBackup(phone, bytes) {
-  const { backup } = phone.services;
-  phone.filesToPick.splice(0, Infinity, new File([bytes], 'backup.zip'));
-  await backup.restoreFromFile();
-  return backup.store.getState().result;
-}
-
-async function readTables({ simulator }) {
-  return Object.fromEntries(
-    await Promise.all(
-      TABLE_NAMES.map(async (name) => [name, await simulator.executeSql(`select * from ${name} order by 1, 2`)]),
-    ),
-  );
-}
 
 function editArchive(bytes, editFiles) {
   const files = Object.fromEntries(

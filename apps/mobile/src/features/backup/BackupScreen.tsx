@@ -5,7 +5,7 @@ import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen/Screen';
 import { formatCount } from '../../format/plural';
-import { useAppNavigation } from '../../hooks/use-navigation';
+import { useAppNavigation, useRouteParams } from '../../hooks/use-navigation';
 import { useScreenAwake } from '../../hooks/use-screen-awake';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
@@ -60,10 +60,12 @@ function ResultBanner({ result }: { result: BackupResult }): ReactNode {
 
 export function BackupScreen(): ReactNode {
   const { anchor, backup, mob } = useServices();
+  const file = useRouteParams<'Backup'>()?.file;
   const { job, result } = useStore(backup.store);
   // getRestoreBlocker reads both stores.
   useStore(anchor.store, backup.getRestoreBlocker);
   const blocker = useStore(mob.store, backup.getRestoreBlocker);
+  const lastBackupText = useLastBackupText();
   const footer = (job ?? result) && (
     <Column isFlexible>
       {job && <JobProgressBar label={job.type === 'backup' ? 'Backing up' : 'Restoring'} fraction={job.fraction} />}
@@ -71,21 +73,23 @@ export function BackupScreen(): ReactNode {
     </Column>
   );
   return (
-    <Screen title="Backup and restore" subtitle={useLastBackupText()} footer={footer}>
+    <Screen title="Backup and restore" subtitle={file?.name ?? lastBackupText} footer={footer}>
       <Column gap="xl">
-        <Section title="Keep a copy">
-          <Text color="textSecondary">
-            One file holds your logbook, photos, videos, recordings, vessels, anchorages, passages and settings. Anyone
-            who has it can read it.
-          </Text>
-          <Button
-            variant="primary"
-            icon={HardDriveDownload}
-            label="Create backup"
-            isDisabled={job !== null}
-            onPress={() => void backup.createBackup()}
-          />
-        </Section>
+        {!file && (
+          <Section title="Keep a copy">
+            <Text color="textSecondary">
+              One file holds your logbook, photos, videos, recordings, vessels, anchorages, passages and settings.
+              Anyone who has it can read it.
+            </Text>
+            <Button
+              variant="primary"
+              icon={HardDriveDownload}
+              label="Create backup"
+              isDisabled={job !== null}
+              onPress={() => void backup.createBackup()}
+            />
+          </Section>
+        )}
         <Section title="Bring a copy back">
           <Text color="textSecondary">
             A restore adds to what is on this phone. Where both have the same item, the later edit stays. Premium comes
@@ -94,9 +98,10 @@ export function BackupScreen(): ReactNode {
           {blocker ? <Banner title="A restore has to wait" message={blocker} /> : null}
           <Button
             icon={ArchiveRestore}
-            label="Restore from file"
+            variant={file && 'primary'}
+            label={file ? 'Restore this file' : 'Restore from file'}
             isDisabled={job !== null || blocker !== null}
-            onPress={() => void backup.restoreFromFile()}
+            onPress={() => void backup.restoreFromFile(file)}
           />
         </Section>
       </Column>

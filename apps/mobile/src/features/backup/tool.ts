@@ -1,5 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ToolDescriptor } from '../../components/tools/tool-descriptor';
+import { hasBackupSignature } from '../../services/backup/zip-reader';
 import { BackupScreen, BackupSettings } from './BackupScreen';
 
 export const backupTool: ToolDescriptor = {
@@ -9,4 +10,5 @@ export const backupTool: ToolDescriptor = {
   route: 'Backup',
   screens: { Backup: BackupScreen },
   SettingsSection: BackupSettings,
+  fileHandler: { route: 'Backup', acceptsFile: hasBackupSignature },
 };

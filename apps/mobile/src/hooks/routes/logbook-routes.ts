@@ -1,3 +1,5 @@
+import type { ExternalFile } from '../../platform/file-store';
+
 export type LogbookRoutes = {
   /** voyageId filters the entries. */
   Logbook: { readonly voyageId: string | null } | undefined;
@@ -11,5 +13,6 @@ export type LogbookRoutes = {
   Snapshot: { readonly entryId: string } | undefined;
   VoiceRecorder: undefined;
   CloudScanner: undefined;
-  Backup: undefined;
+  /** file comes from "Open with". */
+  Backup: { readonly file: ExternalFile } | undefined;
 };

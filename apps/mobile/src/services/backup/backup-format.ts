@@ -47,7 +47,7 @@ export function parseUntrusted<Result>(parse: () => Result): Result {
 
 /** The progress of a backup or a restore, in units of about one byte. */
 export interface JobProgress {
-  setTotal(totalUnitCount: number): void;
+  setRemaining(unitCount: number): void;
   /** Yields to the event loop, and throws when the job has been cancelled. */
   addProgress(unitCount: number): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { getIsoDate, InputError } from '@skipper/geo';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
+import type { ExternalFile, StoragePath } from '../../platform/file-store';
 import type { BaseServices } from '../create-base-services';
 import type { MediaStore } from '../media/media-store';
 import type { ReadonlyStore } from '../runtime/store';
@@ -12,6 +13,7 @@ import { writeBackup } from './write-backup';
 
 const RESTORE_DIRECTORY = 'cache/restore';
 const PROGRESS_STEP = 0.01;
+const COPY_POLL_INTERVAL_MS = 250;
 const YIELD_INTERVAL_MS = 16;
 const STORAGE_FAILURE_MESSAGE = 'A file could not be read or written. The phone’s storage may be full.';
 
@@ -34,8 +36,8 @@ export interface BackupService {
   readonly lastBackupAtMs: ReadonlyStore<number | null>;
   /** Writes the backup and shows the share sheet. */
   createBackup(): Promise<void>;
-  /** Shows the file picker and restores the chosen file. */
-  restoreFromFile(): Promise<void>;
+  /** Restores file or, without it, the one that the user chooses in the picker. */
+  restoreFromFile(file?: ExternalFile): Promise<void>;
   /** Why a restore must wait, in the user's words, or null. */
   getRestoreBlocker(): string | null;
   cancelJob(): void;
@@ -45,7 +47,7 @@ export function createBackupService(
   dependencies: BaseServices & { media: MediaStore; voyages: VoyageService },
 ): BackupService {
   const { anchor, lifecycle, media, mob, persistence, platform, settings, voyages } = dependencies;
-  const { clock, fileStore, logger } = platform;
+  const { clock, device, fileStore, logger } = platform;
   const store = createStore<BackupState>(() => ({ job: null, result: null }));
   const lastBackupAtMs = settings.defineSetting({
     key: 'lastBackupAtMs',
@@ -74,7 +76,7 @@ export function createBackupService(
   function createProgress(type: JobType): JobProgress {
     let [doneUnitCount, totalUnitCount, yieldedAtMs] = [0, Infinity, -Infinity];
     return {
-      setTotal: (unitCount) => void (totalUnitCount = unitCount),
+      setRemaining: (unitCount) => void (totalUnitCount = doneUnitCount + unitCount),
       async addProgress(unitCount) {
         const fraction = Math.min(1, (doneUnitCount += unitCount) / totalUnitCount);
         const hasAdvanced = fraction >= (store.getState().job?.fraction ?? 0) + PROGRESS_STEP;
@@ -116,15 +118,36 @@ export function createBackupService(
     return { type: 'backed-up' };
   }
 
-  async function importBackup(progress: JobProgress): Promise<BackupResult | null> {
+  /** A provider's file may be a stream that cannot seek, so it is copied. The copy's size gives the progress. */
+  async function copyBackupFile({ uri, sizeBytes }: ExternalFile, progress: JobProgress): Promise<StoragePath> {
+    await media.requireFreeSpace(sizeBytes ?? 0);
+    progress.setRemaining(2 * (sizeBytes ?? Infinity));
+    const path: StoragePath = `${RESTORE_DIRECTORY}/${device.createUuid()}.zip`;
+    const copy = fileStore.importFile(uri, path).then(() => true);
+    let [reportedBytes, isCopied] = [0, false];
+    try {
+      while (!isCopied) {
+        const interval = new Promise<boolean>((resolve) =>
+          clock.startTimer(() => resolve(false), COPY_POLL_INTERVAL_MS),
+        );
+        isCopied = await Promise.race([copy, interval]);
+        const copiedBytes = (await fileStore.getSizeBytes(path)) ?? 0;
+        await progress.addProgress(copiedBytes - reportedBytes);
+        reportedBytes = copiedBytes;
+      }
+      return path;
+    } finally {
+      // The system's copy cannot be aborted, so it outlives a cancelled job.
+      if (!isCopied)
+        lifecycle.runTask('deletePath', () => Promise.allSettled([copy]).then(() => fileStore.deletePath(path)));
+    }
+  }
+
+  async function importBackup(progress: JobProgress, openedFile?: ExternalFile): Promise<BackupResult | null> {
     checkJob('restore');
-    const file = await fileStore.pickFile();
+    const file = openedFile ?? (await fileStore.pickFile());
     if (!file) return null;
-    await media.requireFreeSpace(file.sizeBytes ?? 0);
-    // A provider's file may be a stream that cannot seek, so it is copied first.
-    const copyPath = `${RESTORE_DIRECTORY}/backup.zip`;
-    await fileStore.importFile(file.uri, copyPath);
-    const reader = await fileStore.openReader(copyPath);
+    const reader = await fileStore.openReader(await copyBackupFile(file, progress));
     const summary = await restoreBackup(
       dependencies,
       { reader, temporaryPath: `${RESTORE_DIRECTORY}/file` },
@@ -141,7 +164,8 @@ export function createBackupService(
     lastBackupAtMs,
     getRestoreBlocker,
     createBackup: () => runJob('backup', exportBackup),
-    restoreFromFile: () => runJob('restore', (progress) => importBackup(progress).finally(deleteTemporaryFiles)),
+    restoreFromFile: (file) =>
+      runJob('restore', (progress) => importBackup(progress, file).finally(deleteTemporaryFiles)),
     cancelJob: () => void (isCancelled = true),
   };
 }

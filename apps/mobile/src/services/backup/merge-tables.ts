@@ -7,7 +7,7 @@ import { vessels } from '../../db/schema/vessels';
 import { VOYAGE_TOTALS } from '../voyages/track-repository';
 import type { BackupArchive } from './backup-archive';
 import { BACKUP_TABLES, type RestoreContext, type TableRow } from './backup-tables';
-import { getParentColumn, getPrimaryKeyColumns, sortParentsFirst } from './table-metadata';
+import { getParentReference, getPrimaryKeyColumns, sortParentsFirst } from './table-metadata';
 
 const ROWS_PER_STATEMENT = 50;
 
@@ -40,7 +40,7 @@ export async function mergeTables(orm: Orm, archive: BackupArchive): Promise<Map
 
   /** Deletes the phone's rows under each parent that the backup won, and returns a test for the rows that replace them. */
   async function clearReplacedRows(table: SQLiteTable, parentTable: SQLiteTable): Promise<(row: TableRow) => boolean> {
-    const [key, column] = getParentColumn(table, parentTable);
+    const { key, column } = getParentReference(table, parentTable);
     const parentIds = writtenKeysByTable.get(parentTable) ?? new Set();
     for (const parentId of parentIds) await orm.delete(table).where(eq(column, parentId));
     return (row) => parentIds.has(row[key]);

@@ -64,7 +64,7 @@ export async function restoreBackup(
     const mediaBytes = sum(newFiles, ([, entry]) => entry.sizeBytes);
     await media.requireFreeSpace(mediaBytes + DATABASE_BYTES_PER_TABLE_BYTE * archive.tableBytes);
     // The tables are read twice: to validate them, and to merge them.
-    progress.setTotal(mediaBytes + 2 * archive.tableBytes);
+    progress.setRemaining(mediaBytes + 2 * archive.tableBytes);
     const mediaNames = await listMediaNames(archive);
     const ownedFileNames = new Set(mediaNames.flatMap(listMediaFileNames));
     if (newFiles.some(([fileName]) => !ownedFileNames.has(fileName))) throw createRefusal('damaged');

@@ -33,21 +33,31 @@ export function getPrimaryKeyColumns(table: SQLiteTable): SQLiteColumn[] {
   return primaryKeys[0]?.columns ?? columns.filter((column) => column.primary);
 }
 
-/** The column of table that refers to parentTable, with its key. */
-export function getParentColumn(table: SQLiteTable, parentTable: SQLiteTable): [key: string, column: SQLiteColumn] {
-  const reference = getTableConfig(table)
-    .foreignKeys.map((foreignKey) => foreignKey.reference())
-    .find(({ foreignTable }) => foreignTable === parentTable);
-  const entry = Object.entries(getTableColumns(table)).find(
-    ([, column]) => column.name === reference?.columns[0]?.name,
-  );
-  if (!entry)
+interface ParentReference {
+  readonly parentTable: SQLiteTable;
+  /** The column that holds the parent's id, and its key. */
+  readonly column: SQLiteColumn;
+  readonly key: string;
+}
+
+export function listParentReferences(table: SQLiteTable): ParentReference[] {
+  return getTableConfig(table).foreignKeys.flatMap((foreignKey) => {
+    const { columns, foreignTable } = foreignKey.reference();
+    return Object.entries(getTableColumns(table))
+      .filter(([, column]) => column.name === columns[0]?.name)
+      .map(([key, column]) => ({ parentTable: foreignTable, column, key }));
+  });
+}
+
+export function getParentReference(table: SQLiteTable, parentTable: SQLiteTable): ParentReference {
+  const reference = listParentReferences(table).find((candidate) => candidate.parentTable === parentTable);
+  if (!reference)
     throw new TypeError(`table ${getTableName(table)} must have a foreign key to ${getTableName(parentTable)}`);
-  return entry;
+  return reference;
 }
 
 function computeDepth(table: SQLiteTable): number {
-  const parentTables = getTableConfig(table).foreignKeys.map((foreignKey) => foreignKey.reference().foreignTable);
+  const parentTables = listParentReferences(table).map(({ parentTable }) => parentTable);
   return Math.max(0, ...parentTables.filter((parent) => parent !== table).map((parent) => computeDepth(parent) + 1));
 }
 

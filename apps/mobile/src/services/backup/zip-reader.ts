@@ -1,6 +1,6 @@
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 import type { FileReader } from '../../platform/file-store';
-import { createRefusal, parseUntrusted } from './backup-format';
+import { createRefusal, MANIFEST_PATH, parseUntrusted } from './backup-format';
 import { CHUNK_BYTES } from './zip-writer';
 
 // fflate's streaming Unzip finds the end of a streamed file by searching for a signature, which media can contain, and
@@ -60,6 +60,14 @@ function parseDirectory(bytes: Uint8Array): ZipEntry[] {
     offset = commentOffset + view.getUint16(offset + 32, true);
   }
   return entries;
+}
+
+/** Whether headerBytes start a zip file whose first path is one of a backup. */
+export function hasBackupSignature(headerBytes: Uint8Array): boolean {
+  const text = strFromU8(headerBytes, true);
+  return (
+    text.startsWith('PK') && ['tables/', MANIFEST_PATH].some((path) => text.startsWith(path, RECORD_BYTES.localHeader))
+  );
 }
 
 /** Lists the entries of an archive that has no archive comment. */
