@@ -1,16 +1,18 @@
-import type { Unsubscribe } from './subscription';
-
-export interface AudioRecording {
-  /** Names a temporary file. */
-  readonly uri: string;
-  readonly durationMs: number;
-}
+import type { StoragePath } from './file-store';
 
 export interface RecordingHandle {
+  /** The temporary file that is being written. It stays playable if the process dies; the caller deletes it. */
+  readonly path: StoragePath;
   /** Input level in dBFS, -160 to 0. */
   getLevelDb(): number;
-  /** Ends the recording and releases the microphone. Also returns a recording that has already ended by itself. */
-  stopRecording(): Promise<AudioRecording>;
+  /** Ends the recording, unless it has ended by itself, and releases the microphone. Every call has the same result. */
+  stopRecording(): Promise<{ readonly durationMs: number }>;
+}
+
+export interface PlaybackHandle {
+  setPaused(isPaused: boolean): void;
+  /** Releases the player. */
+  stopPlayback(): void;
 }
 
 export interface PlaybackListener {
@@ -25,6 +27,5 @@ export interface Audio {
    * by an error. It reports an interruption, such as a call, at the next getLevelDb.
    */
   startRecording(options: { readonly maximumDurationMs: number; readonly onEnd: () => void }): Promise<RecordingHandle>;
-  /** Plays uri from startMs. The returned function stops playback and releases the player. */
-  playAudio(uri: string, startMs: number, listener: PlaybackListener): Unsubscribe;
+  playAudio(uri: string, listener: PlaybackListener): PlaybackHandle;
 }

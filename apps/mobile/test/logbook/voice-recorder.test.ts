@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@skipper/geo';
 import { expect, test } from 'vitest';
 import { armWatch, emitFixesAt } from '../../../../test-support/anchoring';
-import { expectMediaConsistency, listEntries, startLogbookPhone } from './support/logbook-phone';
+import { expectMediaConsistency, listEntries, runWithFault, startLogbookPhone } from './support/logbook-phone';
 import { DEPARTURE, storeEntitlement } from './support/sample-logbook.mts';
 
 const listRecordings = (phone) =>
@@ -56,6 +56,7 @@ test.each([
     durationMs: 12_000,
     triggerInterruption: (phone) => phone.simulator.setAppState('background'),
   },
+  { stopCause: 'termination', durationMs: 12_000, triggerInterruption: (phone) => phone.restartApp() },
   {
     stopCause: 'system',
     durationMs: 10 * MINUTE_MS,
@@ -77,4 +78,30 @@ test('a recording that meets a full disk is saved by a retry', async () => {
   await phone.simulator.setFreeDiskSpace(1e9);
   await voiceRecorder.stopRecording();
   expect(await listRecordings(phone)).toMatchObject([{ durationMs: 12_000 }]);
+});
+
+test.each(['termination', 'exception'] as const)(
+  '%s at any step of saving keeps the recording once',
+  async (fault) => {
+    let callIndex = 0;
+    for (let hasFaultOccurred = true; hasFaultOccurred; callIndex++) {
+      const phone = await startRecording();
+      ({ hasFaultOccurred } = await runWithFault(phone, fault, callIndex, phone.services.voiceRecorder.stopRecording));
+      expect(await listRecordings(phone)).toMatchObject([{ durationMs: 12_000, ...DEPARTURE }]);
+      expect(await expectMediaConsistency(phone)).toBe(1);
+    }
+    expect(callIndex).toBeGreaterThan(10);
+  },
+  60_000,
+);
+
+test('a crash before any sound was written leaves the recorder usable, and claims no recording', async () => {
+  const phone = await startLogbookPhone();
+  await phone.services.voiceRecorder.startRecording();
+  await phone.waitUntilIdle();
+  await phone.restartApp();
+  expect(await listRecordings(phone)).toEqual([]);
+  expect(phone.services.voiceRecorder.store.getState()).toMatchObject({ phase: 'idle', stopCause: null });
+  await phone.services.voiceRecorder.startRecording();
+  expect(phone.services.voiceRecorder.store.getState().phase).toBe('recording');
 });

@@ -1,9 +1,10 @@
 import { formatStopwatch } from '@skipper/geo';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useServices } from '../../hooks/use-services';
 import { useStore, VisibilityContext } from '../../hooks/use-store';
+import type { PlaybackHandle } from '../../platform/audio';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/text/Icon';
 import { Caption } from '../../ui/text/Text';
@@ -21,7 +22,7 @@ interface AudioPlayerProps {
 export function AudioPlayer({ mediaName, durationMs, waveform }: AudioPlayerProps): ReactNode {
   const { alarms, platform } = useServices();
   const { value: uri, hasFailed } = useMediaUri(mediaName);
-  const [status, setStatus] = useState<'paused' | 'playing' | 'failed'>('paused');
+  const [status, setStatus] = useState<'stopped' | 'playing' | 'paused' | 'failed'>('stopped');
   const [positionMs, setPositionMs] = useState(0);
   const isAlarmRinging = useStore(alarms.store, (state) => state.some((alarm) => alarm.isRinging));
   const isVisible = useContext(VisibilityContext);
@@ -29,16 +30,22 @@ export function AudioPlayer({ mediaName, durationMs, waveform }: AudioPlayerProp
   if (isPlaying && (isAlarmRinging || !isVisible)) setStatus('paused');
 
   const startPlayback = useEffectEvent((playedUri: string) =>
-    platform.audio.playAudio(playedUri, positionMs, {
+    platform.audio.playAudio(playedUri, {
       onProgress: setPositionMs,
       onEnd(error) {
         if (error) platform.logger.logError(`playAudio failed: mediaName=${mediaName}`, error);
-        setStatus(error ? 'failed' : 'paused');
+        setStatus(error ? 'failed' : 'stopped');
         setPositionMs(0);
       },
     }),
   );
-  useEffect(() => (isPlaying && uri ? startPlayback(uri) : undefined), [isPlaying, uri]);
+  const playbackRef = useRef<PlaybackHandle>(null);
+  const hasStarted = isPlaying || status === 'paused';
+  useEffect(() => {
+    playbackRef.current = hasStarted && uri ? startPlayback(uri) : null;
+    return playbackRef.current?.stopPlayback;
+  }, [hasStarted, uri]);
+  useEffect(() => playbackRef.current?.setPaused(!isPlaying), [isPlaying, uri]);
 
   const timeText = formatStopwatch(positionMs || (durationMs ?? 0));
   return (

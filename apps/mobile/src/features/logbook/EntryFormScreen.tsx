@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { LowStorageBanner } from '../../components/logbook/LowStorageBanner';
 import { useEntry } from '../../components/logbook/use-entry';
+import { useLocationRequest } from '../../components/logbook/use-location-request';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenBody } from '../../components/screen/ScreenBody';
 import { useAction } from '../../hooks/use-action';
@@ -131,6 +132,7 @@ export function EntryFormScreen(): ReactNode {
   const entry = useEntry(draftId);
   const drafts = useLiveQuery(useMemo(() => entryEditor.queryDrafts(), [entryEditor]));
   const isNew = draftId === NEW_ENTRY_DRAFT_ID;
+  useLocationRequest(isNew);
   return (
     <Screen title={isNew ? 'New entry' : 'Edit entry'} subtitle={entry.value?.title} hasOwnScrolling>
       {!isNew && entry.hasFailed ? (

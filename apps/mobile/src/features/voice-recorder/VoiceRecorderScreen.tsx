@@ -6,6 +6,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { LowStorageBanner } from '../../components/logbook/LowStorageBanner';
 import { Waveform } from '../../components/logbook/Waveform';
+import { useLocationRequest } from '../../components/logbook/use-location-request';
 import { Screen } from '../../components/screen/Screen';
 import { formatDateTime } from '../../format/date-time';
 import { createQuantity } from '../../format/unit-formatter';
@@ -30,6 +31,7 @@ const INTERRUPTION_TITLES: Readonly<Record<Exclude<StopCause, 'user'>, string>> 
   alarm: 'An alarm stopped the recording',
   background: 'Leaving the app stopped the recording',
   system: 'The time limit or a call stopped the recording',
+  termination: 'The app closed during a recording',
 };
 
 function LevelMeter(): ReactNode {
@@ -97,6 +99,7 @@ export function VoiceRecorderScreen(): ReactNode {
   const { runAction, errorMessage } = useAction(
     'That didn’t work. Another app may be using the microphone, or the storage may be full.',
   );
+  useLocationRequest();
   const phase = useStore(store, (state) => state.phase);
   const stopCause = useStore(store, (state) => state.stopCause);
   const { action, ...buttonProps } = {

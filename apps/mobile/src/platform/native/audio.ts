@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@skipper/geo';
 import type { AudioPlayer, RecordingOptions } from 'expo-audio';
-import type { Audio, AudioRecording } from '../audio';
+import type { Audio, RecordingHandle } from '../audio';
 import type { Clock } from '../clock';
 import type { Device } from '../device';
 import { PLAYBACK_AUDIO_MODE } from './audio-mode';
@@ -25,6 +25,9 @@ export function createNativeAudio(loadAudio: () => typeof import('expo-audio'), 
       const options: RecordingOptions = {
         ...RecordingPresets.HIGH_QUALITY,
         ...RECORDING_FORMAT,
+        // Unlike MPEG-4, ADTS has no index to write at the end, so it outlives a crash. Android cannot seek in it.
+        extension: '.aac',
+        android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
         isMeteringEnabled: true,
       };
       await setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, allowsRecording: true });
@@ -54,25 +57,27 @@ export function createNativeAudio(loadAudio: () => typeof import('expo-audio'), 
       let reading = { durationMs: 0, monotonicTimeMs: clock.getMonotonicTimeMs() };
       let finalDurationMs: number | null = null;
       let wasCapturing = false;
-      let pendingRecording: Promise<AudioRecording> | null = null;
+      let pendingRecording: ReturnType<RecordingHandle['stopRecording']> | null = null;
       const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished, hasError }) => {
         if (finalDurationMs !== null || !(isFinished || hasError)) return;
         finalDurationMs = reading.durationMs + clock.getMonotonicTimeMs() - reading.monotonicTimeMs;
         onEnd();
       });
 
-      async function finishRecording(): Promise<AudioRecording> {
+      async function finishRecording(): ReturnType<RecordingHandle['stopRecording']> {
         subscription.remove();
         try {
           const durationMs = finalDurationMs ?? (recorder.getStatus().durationMillis || reading.durationMs);
           if (finalDurationMs === null) await recorder.stop();
-          return { uri, durationMs: Math.round(Math.min(durationMs, maximumDurationMs)) };
+          return { durationMs: Math.round(Math.min(durationMs, maximumDurationMs)) };
         } finally {
           await releaseRecorder();
         }
       }
 
       return {
+        // The recorder writes to Audio/ (Android) or ExpoAudio/ (iOS) in the cache directory.
+        path: `cache/${uri.split('/').slice(-2).join('/')}`,
         getLevelDb() {
           if (pendingRecording || finalDurationMs !== null) return SILENCE_DB;
           const { durationMillis, isRecording: isCapturing, metering = SILENCE_DB } = recorder.getStatus();
@@ -86,9 +91,10 @@ export function createNativeAudio(loadAudio: () => typeof import('expo-audio'), 
       };
     },
 
-    playAudio(uri, startMs, listener) {
+    playAudio(uri, listener) {
       let player: AudioPlayer | null = null;
       let isStopped = false;
+      let isPaused = false;
 
       function stopPlayback(): void {
         if (isStopped) return;
@@ -111,12 +117,17 @@ export function createNativeAudio(loadAudio: () => typeof import('expo-audio'), 
           else if (didJustFinish) endPlayback();
           else if (playing && !isStopped) listener.onProgress(currentTime * SECOND_MS);
         });
-        if (startMs > 0) await player.seekTo(startMs / SECOND_MS);
-        if (!isStopped) player.play();
+        if (!isPaused) player.play();
       }
 
       startPlayback().catch(endPlayback);
-      return stopPlayback;
+      return {
+        stopPlayback,
+        setPaused(shouldPause) {
+          isPaused = shouldPause;
+          if (!isStopped) player?.[isPaused ? 'pause' : 'play']();
+        },
+      };
     },
   };
 }

@@ -4,11 +4,11 @@ export type MediaType = 'photo' | 'video' | 'audio';
 
 export const MEDIA_DIRECTORY = 'documents/media';
 /** Matches the name of a media file or a thumbnail, and nothing that could leave MEDIA_DIRECTORY. */
-export const MEDIA_NAME_PATTERN = /^[\w-]{1,80}\.(jpg|mp4|m4a)$/;
+export const MEDIA_NAME_PATTERN = /^[\w-]{1,80}\.(jpg|mp4|aac)$/;
 export const MEDIA_FORMATS = {
   photo: { extension: 'jpg', mimeType: 'image/jpeg' },
   video: { extension: 'mp4', mimeType: 'video/mp4' },
-  audio: { extension: 'm4a', mimeType: 'audio/mp4' },
+  audio: { extension: 'aac', mimeType: 'audio/aac' },
 } as const;
 
 export function getMediaType(mediaName: string): MediaType {

@@ -1,9 +1,11 @@
 import { clampNumber, InputError, MINUTE_MS } from '@skipper/geo';
 import { Mutex } from 'async-mutex';
 import { mean, range } from 'd3-array';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { voiceRecordings } from '../../db/schema/logbook';
-import type { AudioRecording, RecordingHandle } from '../../platform/audio';
+import type { RecordingHandle } from '../../platform/audio';
+import type { StoragePath } from '../../platform/file-store';
 import type { Unsubscribe } from '../../platform/subscription';
 import type { CoreServices } from '../create-core-services';
 import type { ReadonlyStore } from '../runtime/store';
@@ -12,11 +14,12 @@ import type { MediaStore } from './media-store';
 
 export const MAXIMUM_RECORDING_DURATION_MS = 10 * MINUTE_MS;
 const LEVEL_INTERVAL_MS = 100;
+const LEVELS_PER_CHECKPOINT = 20;
 const METER_FLOOR_DB = -60;
 export const WAVEFORM_BAR_COUNT = 40;
 
-/** `system` is the duration limit, a call or a recorder error. */
-export type StopCause = 'user' | 'alarm' | 'background' | 'system';
+/** `system` is the duration limit, a call or a recorder error; `termination` is the death of the process. */
+export type StopCause = 'user' | 'alarm' | 'background' | 'system' | 'termination';
 
 interface RecorderState {
   /** `unsaved`: the recording has ended, and saving it failed. stopRecording tries again. */
@@ -27,12 +30,21 @@ interface RecorderState {
   readonly stopCause: StopCause | null;
 }
 
+/** What the next process needs to save a recording that this one has not saved. */
+const CHECKPOINT_SCHEMA = v.object({
+  path: v.custom<StoragePath>((path) => typeof path === 'string'),
+  id: v.string(),
+  recordedAtMs: v.number(),
+  lat: v.optional(v.number()),
+  lon: v.optional(v.number()),
+  durationMs: v.number(),
+  waveform: v.string(),
+});
+
 interface RecordingSession {
   readonly handle: RecordingHandle;
-  readonly levels: number[];
-  readonly row: Pick<typeof voiceRecordings.$inferInsert, 'id' | 'recordedAtMs' | 'lat' | 'lon'>;
   readonly stopMeter: Unsubscribe;
-  recording?: AudioRecording;
+  saveCheckpoint(durationMs: number): void;
 }
 
 export interface VoiceRecorder {
@@ -50,27 +62,50 @@ function computeWaveform(levels: readonly number[]): string {
 }
 
 export function createVoiceRecorder(dependencies: CoreServices & { media: MediaStore }): VoiceRecorder {
-  const { alarms, lifecycle, location, media, permissions } = dependencies;
-  const { audio, clock, device } = dependencies.platform;
+  const { alarms, lifecycle, location, media, permissions, settings } = dependencies;
+  const { audio, clock, device, fileStore } = dependencies.platform;
   const store = createStore<RecorderState>(() => ({ phase: 'idle', elapsedMs: 0, waveform: '', stopCause: null }));
+  const checkpoint = settings.defineSetting({
+    key: 'recordingCheckpoint',
+    scope: 'device',
+    schema: v.nullable(CHECKPOINT_SCHEMA),
+    defaultValue: null,
+    description: 'recording',
+  });
   const mutex = new Mutex();
   const isAlarmRinging = (): boolean => alarms.store.getState().some((alarm) => alarm.isRinging);
   let session: RecordingSession | null = null;
 
-  async function saveSession(stopCause: StopCause): Promise<void> {
-    if (!session) return;
-    const { handle, levels, row, stopMeter } = session;
-    stopMeter();
+  /** Moves the recording of the checkpoint to the list. A repeat after a crash adds no second row. */
+  async function storeRecording(stopCause: StopCause): Promise<void> {
+    const recording = checkpoint.getState();
+    if (!recording) return store.setState({ phase: 'idle' });
+    const { path, ...row } = recording;
     try {
-      const { uri, durationMs } = (session.recording ??= await handle.stopRecording());
-      const values = { ...row, durationMs, waveform: computeWaveform(levels), updatedAtMs: clock.getTimeMs() };
-      await media.addMedia({ type: 'audio', uri, durationMs }, (orm, mediaName) =>
-        orm.insert(voiceRecordings).values({ ...values, mediaName }),
-      );
-      session = null;
+      if (await fileStore.getSizeBytes(path)) {
+        const source = { type: 'audio', uri: await fileStore.getUri(path), durationMs: row.durationMs } as const;
+        await media.addMedia(source, (orm, mediaName) =>
+          orm
+            .insert(voiceRecordings)
+            .values({ ...row, mediaName, updatedAtMs: clock.getTimeMs() })
+            .onConflictDoNothing(),
+        );
+        store.setState({ stopCause });
+      }
+      await fileStore.deletePath(path);
+      checkpoint.setValue(null);
     } finally {
-      if (!session?.recording) session = null;
-      store.setState({ phase: session ? 'unsaved' : 'idle', stopCause });
+      store.setState({ phase: checkpoint.getState() ? 'unsaved' : 'idle' });
+    }
+  }
+
+  async function saveSession(stopCause: StopCause): Promise<void> {
+    try {
+      session?.stopMeter();
+      session?.saveCheckpoint((await session.handle.stopRecording()).durationMs);
+    } finally {
+      session = null;
+      await storeRecording(stopCause);
     }
   }
 
@@ -79,7 +114,7 @@ export function createVoiceRecorder(dependencies: CoreServices & { media: MediaS
   }
 
   async function startSession(): Promise<void> {
-    if (session) return;
+    if (session || checkpoint.getState()) return;
     if (!(await permissions.requestPermission('microphone'))) {
       throw new InputError('The microphone is not allowed. Allow it in the phone’s settings.');
     }
@@ -91,21 +126,26 @@ export function createVoiceRecorder(dependencies: CoreServices & { media: MediaS
     });
     const start = getInstant(clock);
     const levels: number[] = [];
+    const { lat, lon } = location.getCurrentFix() ?? {};
+    const values = { path: handle.path, id: device.createUuid(), recordedAtMs: start.timeMs, lat, lon };
+    const saveCheckpoint = (durationMs: number): void =>
+      checkpoint.setValue({ ...values, durationMs: Math.round(durationMs), waveform: computeWaveform(levels) });
 
     function sampleLevel(): void {
       levels.push(Math.round(9 * clampNumber(1 - handle.getLevelDb() / METER_FLOOR_DB, 0, 1)));
       const elapsedMs = clock.getMonotonicTimeMs() - start.monotonicTimeMs;
       store.setState({ elapsedMs, waveform: levels.slice(-WAVEFORM_BAR_COUNT).join('') });
+      if (levels.length % LEVELS_PER_CHECKPOINT === 0) saveCheckpoint(elapsedMs);
     }
 
-    const { lat, lon } = location.getCurrentFix() ?? {};
-    const row = { id: device.createUuid(), recordedAtMs: start.timeMs, lat, lon };
-    session = { handle, levels, row, stopMeter: startInterval(clock, sampleLevel, LEVEL_INTERVAL_MS) };
+    saveCheckpoint(0);
+    session = { handle, saveCheckpoint, stopMeter: startInterval(clock, sampleLevel, LEVEL_INTERVAL_MS) };
     store.setState({ phase: 'recording', elapsedMs: 0, waveform: '', stopCause: null });
   }
 
+  void settings.loaded.then(() => !session && handleInterruption('termination'));
   alarms.store.subscribe(() => isAlarmRinging() && handleInterruption('alarm'));
-  // The system pauses a recording in the background, and a paused file is unplayable if the process then dies.
+  // The system pauses a recording in the background.
   lifecycle.addCleanup(
     device.subscribeToForeground((isForeground) => !isForeground && handleInterruption('background')),
   );
