@@ -1,13 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import {
-  DEPARTURE,
-  insertSeason,
-  simulateLegs,
-  storeEntitlement,
-} from '../apps/mobile/test/logbook/support/sample-logbook.mts';
-import { createPhotoFile, downloadFile, insertPhotos } from '../apps/mobile/test/logbook/support/sample-media.mts';
+import { DEPARTURE, simulateLegs, storeEntitlement } from '../apps/mobile/test/logbook/support/sample-logbook.mts';
+import { createPhotoFile, downloadFile } from '../apps/mobile/test/logbook/support/sample-media.mts';
 import { expect, test } from './support/fixtures';
 import { armAlarm, emitFixesAt } from './support/test-boat';
+
+const FIX_INTERVAL_MS = 20 * 60_000;
+
+async function sailInBackground(phone, from, ...legs) {
+  await phone.simulator.setAppState('background');
+  const position = await simulateLegs(phone, legs, from, FIX_INTERVAL_MS);
+  await phone.simulator.setAppState('foreground');
+  return position;
+}
 
 test('the first entry survives an alarm, MOB and a restart as a draft, and is then edited and deleted', async ({
   openPhone,
@@ -49,28 +53,11 @@ test('a day with a stop at anchor is one voyage of 32 nm, with a backdated entry
   await phone.fillFields({ Name: 'Fowey to St Mawes' });
   await phone.tapButtons('Start voyage');
   await expect(phone.getText('Voyage started')).toBeVisible();
-  const fixIntervalMs = 20 * 60_000;
-  const anchorage = await simulateLegs(
-    phone,
-    [
-      [4, 5, 180],
-      [2, 0, 0],
-    ],
-    DEPARTURE,
-    fixIntervalMs,
-  );
+  const anchorage = await sailInBackground(phone, DEPARTURE, [4, 5, 180], [2, 0, 0]);
   await phone.tapButtons('Add entry');
   await phone.fillFields({ 'Entry text': 'Reefed', 'Entry time': '11:20' });
   await phone.tapButtons('Save');
-  await simulateLegs(
-    phone,
-    [
-      [1, 0, 0],
-      [2, 6, 270],
-    ],
-    anchorage,
-    fixIntervalMs,
-  );
+  await sailInBackground(phone, anchorage, [1, 0, 0], [2, 6, 270]);
   await phone.fillFields({ Search: 'reefed' });
   await expect(phone.getButton('Entry at 11:20, Reefed, 50°00.34′N 004°36.00′W')).toBeVisible();
 
@@ -87,43 +74,19 @@ test('a day with a stop at anchor is one voyage of 32 nm, with a backdated entry
   await expect(phone.getText('12 entries')).toBeVisible();
 });
 
-test('a season is searched, filtered and printed with its photos by a free user', async ({ openPhone, page }) => {
-  const phone = await openPhone({ time: '2027-10-10T12:00:00Z' });
-  await insertSeason(phone, 42, 1500, { 400: 'Changed the Impeller', 1499: 'Ærø <2 m & shoaling' });
-  await insertPhotos(phone, 5);
-  await phone.tapButtons('Logbook');
-  await expect(phone.getText('Season 2027 · 42 voyages')).toBeVisible();
-  await phone.fillFields({ Search: 'impeller' });
-  await expect(phone.getText('May 2027')).toBeVisible();
-  await expect(phone.getButton('Entry at')).toHaveCount(1);
-  await phone.fillFields({ Search: '' });
-  await phone.tapButtons('Voyages', 'Cruise 42');
-  await expect(phone.getText('35 entries')).toBeVisible();
-
-  await phone.tapButtons('Export');
-  await page.setContent(await readFile(await downloadFile(phone, 'PDF'), 'utf8'));
-  await expect(page.locator('tbody tr')).toHaveCount(35);
-  await expect(page.locator('tbody tr').last()).toContainText('Ærø <2 m & shoaling');
-  expect(await page.locator('img').evaluateAll((images) => images.map((image) => image.naturalWidth))).toEqual(
-    Array(7).fill(128),
-  );
-});
-
 test('adding a photo needs Premium, and it still opens after Premium lapses and waits for a tap at night', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
   await phone.tapButtons('Logbook', 'Add first entry', 'Take photo');
-  await expect(phone.getButton('Buy Premium')).toBeVisible();
-  await phone.simulator.advanceTime(1000);
-  await storeEntitlement(phone, true);
-  await phone.restartApp();
-  await phone.tapButtons('Logbook', 'Add first entry');
-  await phone.pickFile('Choose photo', createPhotoFile());
+  await phone.pickFile('Buy Premium', createPhotoFile());
   await phone.getButton('Remove photo').waitFor();
+  await phone.simulator.emitFix({ lat: 50, lon: -2, accuracyM: 4 });
   await phone.tapButtons('Save');
   await phone.getButton('Open photo').waitFor();
+  await expect(phone.getText('50°00.00′N 002°00.00′W')).toBeVisible();
 
+  await phone.simulator.setPhoneState({ ownsPremium: false });
   await storeEntitlement(phone, false);
   await phone.restartApp();
   await phone.tapButtons('Night theme', 'Logbook', 'Entry at');

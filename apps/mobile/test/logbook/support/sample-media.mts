@@ -6,10 +6,10 @@ export const createPhotoFile = (computeColor = computeCloudySkyColor) => ({
   buffer: encodePhoto(computeColor),
 });
 
-/** Turns every entry whose rowid is a multiple of stride into a photo entry, with files in the page's storage. */
-export async function insertPhotos({ page, simulator }, stride: number) {
+/** Turns every entry that meets the SQL condition into a photo entry, with files in the page's storage. */
+export async function insertPhotos({ page, simulator }, condition: string) {
   const rows = await simulator.executeSql(
-    `update log_entries set type = 'photo', media_name = id || '.jpg' where rowid % ${stride} = 0 returning id`,
+    `update log_entries set type = 'photo', media_name = id || '.jpg' where ${condition} returning id`,
   );
   await page.evaluate(
     async ([entryIds, bytes]) => {
