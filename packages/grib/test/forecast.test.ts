@@ -39,7 +39,7 @@ test('converts units, and names wind and waves by origin and the current by dest
 
 test.each([0, undefined])('a zero gust at +0 h with intervalStartHour=%s is missing', async (intervalStartHour) => {
   const forecast = await openForecast(
-    encodeGrib2Message({ parameter: 'windGust', computeValue: () => 0, forecastHour: 0, intervalStartHour }),
+    encodeGrib2Message({ parameter: 'windGust', computeValue: () => 0, packing: 'simple', intervalStartHour }),
     encodeGrib2Message({ parameter: 'windGust', computeValue: () => 30 * KNOT_MPS, forecastHour: 1 }),
   );
   const series = await forecast.sampleSeries(POSITION, [0, 0.5, 1].map(getTimeMs));

@@ -52,6 +52,7 @@ test('an oversized file is rejected before it is copied', async () => {
 test('hasGribSignature decides by content', () => {
   const email = Buffer.concat([Buffer.from('Subject: GRIB file\n\n'), FILE_BYTES]);
   const gpx = Buffer.from('<gpx><name>GRIB route</name></gpx>');
-  const files = [FILE_BYTES, email, gzipSync(FILE_BYTES), zipSync({ a: FILE_BYTES }), gpx];
-  expect(files.map(hasGribSignature)).toEqual([true, true, true, true, false]);
+  const backup = zipSync({ 'tables/vessels/0.json': new Uint8Array(1) });
+  const files = [FILE_BYTES, email, gzipSync(FILE_BYTES), zipSync({ a: FILE_BYTES }), gpx, backup];
+  expect(files.map(hasGribSignature)).toEqual([true, true, true, true, false, false]);
 });
