@@ -6,6 +6,7 @@ import { addVessel, armAlarm } from './support/test-boat';
 
 test('a free user moves a season to a phone of the other platform, and searches and prints it offline', async ({
   openPhone,
+  page,
 }) => {
   const time = '2027-10-10T12:00:00Z';
   const oldPhone = await openPhone({ time, state: { isOnline: false } });
@@ -64,10 +65,7 @@ test('a free user moves a season to a phone of the other platform, and searches 
   await expect(phone.getText('35 entries')).toBeVisible();
 
   await phone.tapButtons('Export');
-  const html = await readFile(await downloadFile(phone, 'PDF'), 'utf8');
-  const { page } = phone;
-  await page.goto('about:blank');
-  await page.setContent(html);
+  await page.setContent(await readFile(await downloadFile(phone, 'PDF'), 'utf8'));
   await expect(page.locator('tbody tr')).toHaveCount(35);
   await expect(page.locator('tbody tr').last()).toContainText('Ærø <2 m & shoaling');
   expect(await page.locator('img').evaluateAll((images) => images.map((image) => image.naturalWidth))).toEqual(

@@ -42,6 +42,20 @@ test('the first entry survives an alarm, MOB and a restart as a draft, and is th
   await expect(phone.getText('4 entries')).toBeVisible();
   await expect(phone.getText('Man overboard recovered')).toBeVisible();
   await expect(phone.getButton('Continue draft')).toBeHidden();
+
+  // react-native-web delivers layout events by setTimeout. These arrive after a search has removed their rows.
+  await phone.fillFields({ Search: 'absent' });
+  await phone.getText('No entries found').waitFor();
+  const flushTimers = await phone.page.evaluateHandle(() => {
+    const [startTimer, callbacks] = [window.setTimeout, []];
+    window.setTimeout = (callback, delayMs) => (delayMs ? startTimer(callback, delayMs) : -callbacks.push(callback));
+    return () => callbacks.forEach((callback) => callback());
+  });
+  await phone.fillFields({ Search: '' });
+  await phone.getText('Man overboard recovered').hover();
+  await phone.fillFields({ Search: 'absent' });
+  await phone.getText('No entries found').waitFor();
+  await expect(flushTimers.evaluate((runCallbacks) => runCallbacks())).resolves.toBeUndefined();
 });
 
 test('a day with a stop at anchor is one voyage of 32 nm, with a backdated entry on its track', async ({

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
+import { ListCell } from '../../components/screen/ListCell';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { SidePanelLayout } from '../../components/screen/SidePanelLayout';
 import { useLiveQuery } from '../../hooks/use-async-value';
@@ -70,6 +71,7 @@ export function EntryList({ voyageId, searchText, header }: EntryListProps): Rea
   );
   const list = (
     <ScreenList
+      CellRendererComponent={ListCell}
       data={items}
       keyExtractor={(item, index) => (typeof item === 'string' ? `day ${index}` : item.id)}
       getItemType={(item) => typeof item}
