@@ -43,7 +43,7 @@ test('the first entry survives an alarm, MOB and a restart as a draft, and is th
   await expect(phone.getText('Man overboard recovered')).toBeVisible();
   await expect(phone.getButton('Continue draft')).toBeHidden();
 
-  // react-native-web delivers layout events by setTimeout. These arrive after a search has removed their rows.
+  // react-native-web delivers layout events by setTimeout. These arrive after a search has shortened the list.
   await phone.fillFields({ Search: 'absent' });
   await phone.getText('No entries found').waitFor();
   const flushTimers = await phone.page.evaluateHandle(() => {
@@ -53,8 +53,8 @@ test('the first entry survives an alarm, MOB and a restart as a draft, and is th
   });
   await phone.fillFields({ Search: '' });
   await phone.getText('Man overboard recovered').hover();
-  await phone.fillFields({ Search: 'absent' });
-  await phone.getText('No entries found').waitFor();
+  await phone.fillFields({ Search: 'Anchored' });
+  await expect(phone.getButton('Entry at')).toHaveCount(1);
   await expect(flushTimers.evaluate((runCallbacks) => runCallbacks())).resolves.toBeUndefined();
 });
 
