@@ -29,7 +29,8 @@ test('an imported file opens offline at now, steps, plays, and still opens witho
   await expect(phone.getReadout('Wind at the boat, 28 knots')).toBeVisible();
 
   await phone.tapButtons('Pause', 'Layers');
-  await phone.getRadio('Waves').click();
+  // A retried click scrolls the sheet's host, which a phone cannot do, and the sheet then covers the map.
+  await phone.getRadio('Waves').dispatchEvent('click');
   await phone.page.getByRole('img', { name: 'Waves map' }).click();
   await expect(phone.getReadout('Waves at 48')).toHaveAccessibleName(/2\.5 metres$/);
   await phone.tapButtons('Meteogram');
