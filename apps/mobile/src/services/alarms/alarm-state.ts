@@ -31,6 +31,8 @@ export type AlarmAction =
 
 const RINGING_STATE = { isRinging: true, isCauseActive: true, repeatAtMonotonicMs: null };
 
+const comparePriorities = (left: Alarm, right: Alarm): number => right.priority - left.priority;
+
 function reduceAlarm(alarm: Alarm, action: AlarmAction): Alarm | null {
   if (action.type === 'tick') {
     const isDue = alarm.repeatAtMonotonicMs !== null && action.monotonicTimeMs >= alarm.repeatAtMonotonicMs;
@@ -40,7 +42,9 @@ function reduceAlarm(alarm: Alarm, action: AlarmAction): Alarm | null {
     const { definition } = action;
     if (definition.id !== alarm.id) return alarm;
     if (!alarm.isCauseActive) return { ...definition, ...RINGING_STATE };
-    const isUnchanged = (['title', 'body', 'sound'] as const).every((key) => definition[key] === alarm[key]);
+    const isUnchanged = (['title', 'body', 'sound', 'priority'] as const).every(
+      (key) => definition[key] === alarm[key],
+    );
     return isUnchanged ? alarm : { ...alarm, ...definition };
   }
   if (action.id !== alarm.id) return alarm;
@@ -62,11 +66,9 @@ function reduceAlarm(alarm: Alarm, action: AlarmAction): Alarm | null {
 /** Returns the alarms by descending priority; the same array when action changes nothing. */
 export function reduceAlarms(alarms: readonly Alarm[], action: AlarmAction): readonly Alarm[] {
   if (action.type === 'raise' && !alarms.some(({ id }) => id === action.definition.id)) {
-    return [...alarms, { ...action.definition, ...RINGING_STATE }].sort(
-      (left, right) => right.priority - left.priority,
-    );
+    return [...alarms, { ...action.definition, ...RINGING_STATE }].sort(comparePriorities);
   }
   const nextAlarms = alarms.map((alarm) => reduceAlarm(alarm, action));
   const isUnchanged = nextAlarms.every((alarm, index) => alarm === alarms[index]);
-  return isUnchanged ? alarms : nextAlarms.filter((alarm) => alarm !== null);
+  return isUnchanged ? alarms : nextAlarms.filter((alarm) => alarm !== null).sort(comparePriorities);
 }
