@@ -32,6 +32,18 @@ body {
   background: color-mix(in srgb, currentColor 25%, transparent);
 }
 
+/* A covered screen keeps its layout, as on a phone. With rows of height 0, FlashList renders all of its data. */
+#phone [style*='display: none'][aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
+/* A browser can scroll the bottom sheet's `overflow: hidden` hosts, which a phone cannot. */
+[data-testid='map-area'],
+[data-testid='map-area'] > div {
+  overflow: clip !important;
+}
+
 .lock-screen {
   flex: 1;
   border: 0;

@@ -12,6 +12,7 @@ import { ScreenFrame } from './ScreenFrame';
 import { SidePanelLayout } from './SidePanelLayout';
 
 const MINIMUM_CONTAINER_HEIGHT_DP = 60;
+const DEFAULT_HEADER_ACTION = <NightThemeButton />;
 
 interface MapScreenProps extends HeaderProps, Pick<ScreenBodyProps, 'children' | 'footer' | 'errorMessage'> {
   readonly map: ReactNode;
@@ -37,7 +38,7 @@ export function MapScreen({
   const footerProps = { footer, errorMessage };
   const guardedMap = <FaultBoundary>{map}</FaultBoundary>;
   return (
-    <ScreenFrame header={<Header headerAction={<NightThemeButton />} {...headerProps} />}>
+    <ScreenFrame header={<Header headerAction={DEFAULT_HEADER_ACTION} {...headerProps} />}>
       {isWide ? (
         <SidePanelLayout
           panel={
@@ -50,7 +51,11 @@ export function MapScreen({
         </SidePanelLayout>
       ) : (
         <>
-          <View style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.mapWater }} onLayout={handleLayout}>
+          <View
+            testID="map-area"
+            style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.mapWater }}
+            onLayout={handleLayout}
+          >
             {size && (
               <MapSheet
                 map={guardedMap}

@@ -1,5 +1,4 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../ui/controls/Touchable';
@@ -39,7 +38,6 @@ interface MapSheetProps {
 /** Only the handle moves the sheet, so its content scrolls at every height and the map is never hidden behind it. */
 export function MapSheet({ map, containerHeightDp, sheetHeightDp, children }: MapSheetProps): ReactNode {
   const { colors } = useTheme();
-  const isVisible = useIsFocused();
   const [snapIndex, setSnapIndex] = useState(DEFAULT_SNAP_INDEX);
   const defaultHeightDp = Math.round(Math.min(sheetHeightDp, containerHeightDp * 0.6));
   const snapPoints = useMemo(
@@ -52,8 +50,6 @@ export function MapSheet({ map, containerHeightDp, sheetHeightDp, children }: Ma
     <>
       <View style={{ height: containerHeightDp - Math.min(heightDp, defaultHeightDp) }}>{map}</View>
       <BottomSheet
-        // A covered screen has no height, and the sheet would snap to its lowest point on returning.
-        key={String(isVisible)}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
@@ -66,7 +62,7 @@ export function MapSheet({ map, containerHeightDp, sheetHeightDp, children }: Ma
         handleComponent={SheetHandle}
         backgroundComponent={null}
         style={{ backgroundColor: colors.background, borderTopLeftRadius: radius, borderTopRightRadius: radius }}
-                onChange={(index) => isVisible && index >= 0 && setSnapIndex(index)}
+        onChange={(index) => index >= 0 && setSnapIndex(index)}
       >
         <View style={{ height: heightDp - HANDLE_HEIGHT_DP }}>{children}</View>
       </BottomSheet>

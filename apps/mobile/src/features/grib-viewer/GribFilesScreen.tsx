@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
-import { ListCell } from '../../components/screen/ListCell';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useTools } from '../../components/tools/use-tools';
@@ -106,7 +105,6 @@ export function GribFilesScreen(): ReactNode {
       )}
       {hasFiles && (
         <ScreenList
-          CellRendererComponent={ListCell}
           data={files}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <GribFileRow file={item} onDelete={() => confirmDeletion(item)} />}

@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
-import { ListCell } from '../../components/screen/ListCell';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { SidePanelLayout } from '../../components/screen/SidePanelLayout';
 import { useLiveQuery } from '../../hooks/use-async-value';
@@ -71,7 +70,6 @@ export function EntryList({ voyageId, searchText, header }: EntryListProps): Rea
   );
   const list = (
     <ScreenList
-      CellRendererComponent={ListCell}
       data={items}
       keyExtractor={(item, index) => (typeof item === 'string' ? `day ${index}` : item.id)}
       getItemType={(item) => typeof item}

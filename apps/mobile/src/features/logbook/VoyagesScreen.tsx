@@ -3,7 +3,6 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
-import { ListCell } from '../../components/screen/ListCell';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { formatCount } from '../../format/plural';
@@ -81,7 +80,6 @@ export function VoyagesScreen(): ReactNode {
       }
     >
       <ScreenList
-        CellRendererComponent={ListCell}
         data={items}
         keyExtractor={(item) => ('year' in item ? item.year : item.id)}
         getItemType={(item) => ('year' in item ? 'season' : 'voyage')}
