@@ -2,7 +2,7 @@ import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from '../hooks/use-services';
-import { VisibilityContext } from '../hooks/use-store';
+import { VisibilityProvider } from '../hooks/use-visibility';
 import type { Services } from '../services/create-services';
 import type { ServiceHost } from '../services/service-host';
 import { createTheme } from '../ui/theme/theme';
@@ -23,11 +23,11 @@ export function App({ serviceHost }: { serviceHost: ServiceHost }): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {readyServices === services && (
           <ServicesContext value={services}>
-            <VisibilityContext value={isForeground}>
+            <VisibilityProvider isVisible={isForeground}>
               <DisplayProvider>
                 <AppShell />
               </DisplayProvider>
-            </VisibilityContext>
+            </VisibilityProvider>
           </ServicesContext>
         )}
       </SafeAreaProvider>

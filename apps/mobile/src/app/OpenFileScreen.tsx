@@ -1,10 +1,10 @@
 import { StackActions } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { Screen } from '../components/screen/Screen';
 import { useAsyncValue } from '../hooks/use-async-value';
 import { useAppNavigation, useRouteParams } from '../hooks/use-navigation';
 import { useServices } from '../hooks/use-services';
-import { VisibilityContext } from '../hooks/use-store';
+import { useIsVisible } from '../hooks/use-visibility';
 import { copyIncomingFile } from '../services/links/incoming-file';
 import { Banner } from '../ui/feedback/Banner';
 import { TOOLS } from './tool-registry';
@@ -13,7 +13,7 @@ import { TOOLS } from './tool-registry';
 export function OpenFileScreen(): ReactNode {
   const { fileStore } = useServices().platform;
   const navigation = useAppNavigation();
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   const { fileUri } = useRouteParams<'OpenFile'>();
   const { value, hasFailed } = useAsyncValue(
     useCallback(() => copyIncomingFile(fileStore, fileUri), [fileStore, fileUri]),

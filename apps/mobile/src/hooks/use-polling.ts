@@ -1,12 +1,12 @@
-import { useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 import { startInterval } from '../services/runtime/time';
 import { useServices } from './use-services';
-import { VisibilityContext } from './use-store';
+import { useIsVisible } from './use-visibility';
 
 /** Calls task, which must not reject, when the screen becomes visible and then every intervalMs. */
 export function usePolling(task: () => Promise<void>, intervalMs: number): void {
   const { clock } = useServices().platform;
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   useEffect(() => {
     if (!isVisible) return undefined;
     void task();

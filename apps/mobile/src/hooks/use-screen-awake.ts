@@ -1,11 +1,11 @@
-import { useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useServices } from './use-services';
-import { VisibilityContext } from './use-store';
+import { useIsVisible } from './use-visibility';
 
 /** Keeps the display on while the calling screen is visible. */
 export function useScreenAwake(): void {
   const { lifecycle, platform } = useServices();
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   useEffect(() => {
     if (!isVisible) return undefined;
     lifecycle.runTask('setScreenAwake', () => platform.device.setScreenAwake(true));

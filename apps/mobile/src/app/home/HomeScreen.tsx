@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { NightThemeButton } from '../../components/NightThemeButton';
 import { HeaderRow } from '../../components/screen/Header';
 import { MobButton } from '../../components/screen/MobButton';
@@ -59,7 +60,9 @@ export function HomeScreen(): ReactNode {
           <MobButton isLarge />
         </View>
         <GpsStatusLine />
-        <ToolGrid />
+        <Deferred>
+          <ToolGrid />
+        </Deferred>
       </ScrollView>
       {!isPremium && <AdSlot />}
     </ScreenFrame>

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FaultBoundary } from '../../components/FaultBoundary';
 import { TOOL_GROUPS, type ToolDescriptor } from '../../components/tools/tool-descriptor';
@@ -12,12 +12,11 @@ import { SPACING_DP } from '../../ui/theme/tokens';
 export const ToolGrid = memo(function ToolGrid(): ReactNode {
   const { tools } = useTools();
   const { isWide, widthDp, marginDp } = useWindowLayout();
-  const hasRenderedFirstFrame = useDeferredValue(true, false);
   const gridWidthDp = widthDp - 2 * marginDp;
   const groupWidthDp = Math.floor(isWide ? (gridWidthDp - SPACING_DP.lg) / 2 : gridWidthDp);
 
   function renderTile(tool: ToolDescriptor): ReactNode {
-    const Tile = (hasRenderedFirstFrame && tool.tile?.LiveTile) || ToolTile;
+    const Tile = tool.tile?.LiveTile ?? ToolTile;
     return (
       <FaultBoundary key={tool.id} fallback={<ToolTile tool={tool} />}>
         <Tile tool={tool} />

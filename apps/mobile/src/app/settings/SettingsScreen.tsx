@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { FaultBoundary } from '../../components/FaultBoundary';
 import { SafetyNoticeText } from '../../components/SafetyNoticeText';
 import { Screen } from '../../components/screen/Screen';
@@ -43,12 +44,14 @@ export function SettingsScreen(): ReactNode {
       <Column gap="xl">
         <ThemeSetting />
         <UnitSettings />
-        {useTools().tools.map(({ id, SettingsSection }) => (
-          <FaultBoundary key={id}>{SettingsSection && <SettingsSection />}</FaultBoundary>
-        ))}
-        <Section title="Safety notice">
-          <SafetyNoticeText />
-        </Section>
+        <Deferred>
+          {useTools().tools.map(({ id, SettingsSection }) => (
+            <FaultBoundary key={id}>{SettingsSection && <SettingsSection />}</FaultBoundary>
+          ))}
+          <Section title="Safety notice">
+            <SafetyNoticeText />
+          </Section>
+        </Deferred>
       </Column>
     </Screen>
   );

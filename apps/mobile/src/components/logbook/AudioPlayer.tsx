@@ -1,9 +1,10 @@
 import { formatStopwatch } from '@skipper/geo';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useServices } from '../../hooks/use-services';
-import { useStore, VisibilityContext } from '../../hooks/use-store';
+import { useStore } from '../../hooks/use-store';
+import { useIsVisible } from '../../hooks/use-visibility';
 import type { PlaybackHandle } from '../../platform/audio';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/text/Icon';
@@ -25,7 +26,7 @@ export function AudioPlayer({ mediaName, durationMs, waveform }: AudioPlayerProp
   const [status, setStatus] = useState<'stopped' | 'playing' | 'paused' | 'failed'>('stopped');
   const [positionMs, setPositionMs] = useState(0);
   const isAlarmRinging = useStore(alarms.store, (state) => state.some((alarm) => alarm.isRinging));
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   const isPlaying = status === 'playing';
   if (isPlaying && (isAlarmRinging || !isVisible)) setStatus('paused');
 

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import { IconButton } from '../../ui/controls/Button';
 import { Column, Row } from '../../ui/layout/Stack';
@@ -37,7 +37,7 @@ export function HeaderRow({
   );
 }
 
-export function Header({ title, subtitle, headerAction }: HeaderProps): ReactNode {
+export const Header = memo(function Header({ title, subtitle, headerAction }: HeaderProps): ReactNode {
   const navigation = useAppNavigation();
   const { marginDp } = useWindowLayout();
   const canGoBack = navigation.canGoBack();
@@ -53,4 +53,4 @@ export function Header({ title, subtitle, headerAction }: HeaderProps): ReactNod
       {headerAction}
     </HeaderRow>
   );
-}
+});

@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { ErrorBanner } from '../../ui/feedback/Banner';
 import { Column, Row } from '../../ui/layout/Stack';
-import { useSize } from '../../ui/layout/use-size';
 import { ContentWidth, useWindowLayout } from '../../ui/layout/WindowLayout';
 import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { SPACING_DP } from '../../ui/theme/tokens';
@@ -57,11 +56,14 @@ export function ScreenFooter({
 
 function SummaryLayout({ renderSummary, children }: Pick<ScreenBodyProps, 'renderSummary' | 'children'>): ReactNode {
   const { isWide, widthDp, marginDp, contentWidthDp } = useWindowLayout();
-  const [size, handleLayout] = useSize();
-  const isCompact = !isWide && size !== null && size.heightDp < COMPACT_HEIGHT_DP;
+  const [isShort, setIsShort] = useState(false);
+  const isCompact = !isWide && isShort;
   return (
     <ContentWidth widthDp={isWide ? Math.min(contentWidthDp, widthDp / 2 - 2 * marginDp) : contentWidthDp}>
-      <View style={{ flex: 1, flexDirection: isWide ? 'row' : 'column' }} onLayout={handleLayout}>
+      <View
+        style={{ flex: 1, flexDirection: isWide ? 'row' : 'column' }}
+        onLayout={({ nativeEvent }) => setIsShort(nativeEvent.layout.height < COMPACT_HEIGHT_DP)}
+      >
         <View style={isWide ? { flex: 1 } : { maxHeight: '60%' }}>
           <FontScaleLimit maximum={1.3}>
             <ScrollingContent>{renderSummary?.({ isCompact })}</ScrollingContent>

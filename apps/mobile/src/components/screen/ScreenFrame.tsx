@@ -1,9 +1,16 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { SafeArea } from './SafeArea';
 import { SafetyBanners } from './SafetyBanners';
 import { StatusChips } from './StatusChips';
+
+/** false while a screen that has just opened shows only its header, MOB button and alarm banners. */
+export const BodyMountContext = createContext(true);
+
+function FrameBody({ children }: { children: ReactNode }): ReactNode {
+  return useContext(BodyMountContext) && children;
+}
 
 interface ScreenFrameProps {
   readonly header: ReactNode;
@@ -29,7 +36,7 @@ export function ScreenFrame({
             {hasStatusChips && <StatusChips />}
           </ScrollView>
         </FontScaleLimit>
-        {children}
+        <FrameBody>{children}</FrameBody>
       </KeyboardAvoidingView>
     </SafeArea>
   );

@@ -25,7 +25,7 @@ export interface ToolDescriptor {
     readonly shortTitle?: string;
     /** How many such tiles fill a row on an ordinary phone. */
     readonly columnCount: 1 | 2 | 3 | 4;
-    /** Renders ToolTile with live values. Home mounts it after the first frame. */
+    /** Renders ToolTile with live values. */
     readonly LiveTile?: ComponentType<TileProps>;
   };
   /** Shown under the header of the other tools' screens. Renders nothing while the tool is idle. */

@@ -7,6 +7,7 @@ import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Caption } from '../../ui/text/Text';
 import { useTheme, WIND_SCALE_LOWER_BOUNDS_KN } from '../../ui/theme/theme';
 import { useUnits } from '../../ui/units';
+import { Deferred } from '../Deferred';
 import type { HeaderProps } from '../screen/Header';
 import { Screen } from '../screen/Screen';
 import { formatRangeOffset } from '../tides/tide-text';
@@ -89,7 +90,9 @@ export function MeteogramScreen(props: MeteogramScreenProps): ReactNode {
       )}
       <Caption>{`Times are ${formatRangeOffset(chartRange, timeZone)}.${hasWind && hasGusts ? ' The dotted line shows gusts.' : ''}`}</Caption>
       {children}
-      <HourlyTable series={day === days[0] ? day.chartSeries : day.series} nowMs={nowMs} />
+      <Deferred>
+        <HourlyTable series={day === days[0] ? day.chartSeries : day.series} nowMs={nowMs} />
+      </Deferred>
     </Screen>
   );
 }

@@ -6,15 +6,16 @@ import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Star from 'lucide-react-native/icons/star';
 import Wind from 'lucide-react-native/icons/wind';
-import { useContext, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Screen } from '../../components/screen/Screen';
 import { useTools } from '../../components/tools/use-tools';
 import { useAction } from '../../hooks/use-action';
 import { useAsyncValue } from '../../hooks/use-async-value';
 import { useRouteParams } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { useStore, VisibilityContext } from '../../hooks/use-store';
+import { useStore } from '../../hooks/use-store';
 import { useNow, useTimeZone } from '../../hooks/use-time';
+import { useIsVisible } from '../../hooks/use-visibility';
 import type { PurchaseResult } from '../../services/account/account-service';
 import { Button } from '../../ui/controls/Button';
 import { Banner } from '../../ui/feedback/Banner';
@@ -72,7 +73,7 @@ export function PremiumScreen(): ReactNode {
     'The store could not complete this. Check the connection and try again.',
   );
   const [result, setResult] = useState<PurchaseResult>();
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   const shouldResume = useRouteParams<'Premium'>()?.isGate === true && isPremium && isVisible;
   useEffect(() => {
     if (shouldResume) resumeGatedAction();

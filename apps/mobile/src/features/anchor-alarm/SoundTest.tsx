@@ -1,10 +1,10 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/controls/Button';
 import { Caption } from '../../ui/text/Text';
 
-export function SoundTest(): ReactNode {
+export const SoundTest = memo(function SoundTest(): ReactNode {
   const { alarms, platform } = useServices();
   return (
     <>
@@ -16,4 +16,4 @@ export function SoundTest(): ReactNode {
       )}
     </>
   );
-}
+});

@@ -3,7 +3,7 @@ import type { GribLayer } from '@skipper/grib';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 import { MapScreen } from '../../components/screen/MapScreen';
 import { formatCount } from '../../format/plural';
@@ -52,7 +52,11 @@ function AreaOutline({ area, viewport }: { area: Bounds; viewport: Viewport }): 
   return <Rect {...frame} fill={accent} fillOpacity={0.12} stroke={accent} strokeWidth={STROKE_WIDTH_DP.series} />;
 }
 
-function RequestOptions({ options }: { options: typeof import('@skipper/grib').SAILDOCS_OPTIONS }): ReactNode {
+const RequestOptions = memo(function RequestOptions({
+  options,
+}: {
+  options: typeof import('@skipper/grib').SAILDOCS_OPTIONS;
+}): ReactNode {
   const { request } = useServices().gribSettings;
   const selection = useStore(request);
   const updateSelection = (changes: Partial<typeof selection>): void => request.setValue({ ...selection, ...changes });
@@ -90,7 +94,7 @@ function RequestOptions({ options }: { options: typeof import('@skipper/grib').S
       </Section>
     </>
   );
-}
+});
 
 export function GribRequestScreen(): ReactNode {
   const { gribSettings, platform } = useServices();

@@ -4,14 +4,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { formatDayTime } from '../../components/weather/weather-text';
 import { useServices } from '../../hooks/use-services';
-import { VisibilityContext } from '../../hooks/use-store';
 import { useTimeZone } from '../../hooks/use-time';
+import { useIsVisible } from '../../hooks/use-visibility';
 import { IconButton } from '../../ui/controls/Button';
 import { Row } from '../../ui/layout/Stack';
 import { useSize } from '../../ui/layout/use-size';
@@ -80,7 +80,7 @@ function TimeSlider({ timesMs, timeMs, onChange }: TimeSliderProps): ReactNode {
 export function TimeControls({ isBusy, ...props }: TimeSliderProps & { isBusy: boolean }): ReactNode {
   const { timesMs, timeMs, onChange } = props;
   const { clock } = useServices().platform;
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   const [isPlayRequested, setIsPlayRequested] = useState(false);
   const index = timesMs.indexOf(timeMs);
   const [previousMs, nextMs] = [timesMs[index - 1], timesMs[index + 1]];

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/screen/Screen';
 import { useTools } from '../../components/tools/use-tools';
 import { useAsyncValue } from '../../hooks/use-async-value';
@@ -49,21 +50,25 @@ export function GuideScreen(): ReactNode {
   const pages = useAsyncValue(loadPages).value;
   return (
     <Screen title="Guide">
-      <Column>
-        {useTools().tools.map(({ id: pageId, icon }) => {
-          const page = pages?.find(({ id }) => id === pageId);
-          return (
-            page && (
-              <ListRow
-                key={pageId}
-                icon={icon}
-                title={page.title}
-                onPress={() => navigation.navigate('GuidePage', { pageId })}
-              />
-            )
-          );
-        })}
-      </Column>
+      {pages && (
+        <Deferred>
+          <Column>
+            {useTools().tools.map(({ id: pageId, icon }) => {
+              const page = pages.find(({ id }) => id === pageId);
+              return (
+                page && (
+                  <ListRow
+                    key={pageId}
+                    icon={icon}
+                    title={page.title}
+                    onPress={() => navigation.navigate('GuidePage', { pageId })}
+                  />
+                )
+              );
+            })}
+          </Column>
+        </Deferred>
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
-import { useContext, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AudioPlayer } from '../../components/logbook/AudioPlayer';
 import { PictureFrame, StoredImage } from '../../components/logbook/Picture';
 import { useMediaUri } from '../../components/logbook/use-media-uri';
 import { useServices } from '../../hooks/use-services';
-import { VisibilityContext } from '../../hooks/use-store';
+import { useIsVisible } from '../../hooks/use-visibility';
 import { getMediaType, getThumbnailName } from '../../services/media/media-paths';
 import { IconButton } from '../../ui/controls/Button';
 import { Column } from '../../ui/layout/Stack';
@@ -17,7 +17,7 @@ function StoredVideo({ mediaName }: { mediaName: string }): ReactNode {
   const { VideoView } = useServices().platform.camera;
   const { value: uri } = useMediaUri(mediaName);
   const [isPlaying, setIsPlaying] = useState(false);
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   if (isPlaying && !isVisible) setIsPlaying(false);
   if (isPlaying && uri) return <VideoView uri={uri} />;
   return (

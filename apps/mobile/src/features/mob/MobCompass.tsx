@@ -1,10 +1,10 @@
 import { computeAngleDifferenceDeg, formatBearingDigits, formatCompassPoint } from '@skipper/geo';
 import { range } from 'd3-array';
-import { useContext, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { formatBearing } from '../../format/unit-formatter';
 import { useServices } from '../../hooks/use-services';
-import { VisibilityContext } from '../../hooks/use-store';
+import { useIsVisible } from '../../hooks/use-visibility';
 import { CompassTicks } from '../../ui/drawing/CompassTicks';
 import { Drawing } from '../../ui/drawing/Drawing';
 import { computePolarPoint, formatTransform } from '../../ui/drawing/geometry';
@@ -22,7 +22,7 @@ const AHEAD_TOLERANCE_DEG = 3;
 
 function usePhoneHeadingDeg(isNeeded: boolean): number | null {
   const { locationProvider } = useServices().platform;
-  const isActive = useContext(VisibilityContext) && isNeeded;
+  const isActive = useIsVisible() && isNeeded;
   const [headingDeg, setHeadingDeg] = useState<number | null>(null);
   useEffect(() => {
     if (!isActive) return undefined;

@@ -1,6 +1,7 @@
 import { formatClockTime, formatUtcOffset, formatWeekday } from '@skipper/geo';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { LocationPrompt } from '../../components/LocationPrompt';
 import { useSelectedTideSource } from '../../components/planning/use-selected-tide-source';
 import { Screen } from '../../components/screen/Screen';
@@ -70,10 +71,12 @@ export function OutlookScreen(): ReactNode {
       {gaps.length > 0 && <DataGapCard gaps={gaps} position={position} />}
       {!position && <LocationPrompt reason="To find the wind here, the outlook needs your position." />}
       <OutlookChart outlook={outlook} advice={advice} formatter={formatter} nightIntervals={nightIntervals} />
-      <OutlookFigures outlook={outlook} />
-      {!areInputsFirst && inputs}
-      <StayFields range={outlook.range} marginM={outlook.marginM} />
-      <Caption align="center">Predictions only. Weather changes the tide, and a stream can swing the boat.</Caption>
+      <Deferred>
+        <OutlookFigures outlook={outlook} />
+        {!areInputsFirst && inputs}
+        <StayFields range={outlook.range} marginM={outlook.marginM} />
+        <Caption align="center">Predictions only. Weather changes the tide, and a stream can swing the boat.</Caption>
+      </Deferred>
     </Screen>
   );
 }

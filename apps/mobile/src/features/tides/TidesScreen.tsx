@@ -1,6 +1,7 @@
 import type { TideSource } from '@skipper/tides';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { Screen } from '../../components/screen/Screen';
 import { SavedGatesRow } from '../../components/tides/SavedGatesRow';
@@ -69,19 +70,21 @@ function TideDay({ source }: { source: TideSource }): ReactNode {
           quantity={units.formatLength(heightM)}
         />
       </Section>
-      <HeightTimes source={source} range={day.range} />
-      <WeekTable source={source} isoDate={day.isoDate} />
-      <SavedGatesRow />
-      {station && (
-        <StationDetails station={station} datum={source.datum}>
-          {station.isEstimated && (
-            <Banner
-              title="These tides are estimates"
-              message={`Worked out from tide gauge records, not from official tables. Its datum may differ from your chart’s, so clearances and gates allow an extra ${units.formatLength(source.allowanceM).text}.`}
-            />
-          )}
-        </StationDetails>
-      )}
+      <Deferred>
+        <HeightTimes source={source} range={day.range} />
+        <WeekTable source={source} isoDate={day.isoDate} />
+        <SavedGatesRow />
+        {station && (
+          <StationDetails station={station} datum={source.datum}>
+            {station.isEstimated && (
+              <Banner
+                title="These tides are estimates"
+                message={`Worked out from tide gauge records, not from official tables. Its datum may differ from your chart’s, so clearances and gates allow an extra ${units.formatLength(source.allowanceM).text}.`}
+              />
+            )}
+          </StationDetails>
+        )}
+      </Deferred>
     </DayScreen>
   );
 }

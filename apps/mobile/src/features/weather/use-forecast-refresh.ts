@@ -1,9 +1,9 @@
 import { MINUTE_MS, type Position } from '@skipper/geo';
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useIsPremium } from '../../hooks/use-premium';
 import { useServices } from '../../hooks/use-services';
-import { VisibilityContext } from '../../hooks/use-store';
 import { useRoundedTimeMs } from '../../hooks/use-time';
+import { useIsVisible } from '../../hooks/use-visibility';
 import { ServerError, type ServerErrorCode } from '../../platform/server-error';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -19,7 +19,7 @@ export interface ForecastRefresh {
 /** Keeps the stored forecast for position valid while the screen is visible. */
 export function useForecastRefresh(position: Position | null): ForecastRefresh {
   const { forecasts, platform } = useServices();
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   const isPremium = useIsPremium();
   const intervalStartMs = useRoundedTimeMs(REFRESH_INTERVAL_MS);
   const [retryCount, setRetryCount] = useState(0);

@@ -1,11 +1,10 @@
 import { clampNumber, formatClockTime, formatWeekday, HOUR_MS, MINUTE_MS, type TimeRange } from '@skipper/geo';
 import { sum } from 'd3-array';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { SvgLabel } from '../drawing/SvgLabel';
-import { useSize } from '../layout/use-size';
 import { useWindowLayout } from '../layout/WindowLayout';
 import { createChartScales } from './chart-scales';
 import type { ChartPanel } from './chart-types';
@@ -38,9 +37,8 @@ const getPanelHeightDp = (panel: ChartPanel): number => panel.heightDp + (panel.
 
 export function TimeChart(props: TimeChartProps): ReactNode {
   const { startMs, endMs, timeZone, panels, nowMs = NaN, cursorStepMs = 5 * MINUTE_MS, onCursorChange } = props;
-  const [size, handleLayout] = useSize();
-  const { contentWidthDp } = useWindowLayout();
-  const widthDp = size?.widthDp ?? contentWidthDp;
+  // The initial value is usually the measured one, and the chart then renders once.
+  const [widthDp, setWidthDp] = useState(useWindowLayout().contentWidthDp);
   const heightDp = BADGE_ROW_HEIGHT_DP + sum(panels, getPanelHeightDp) + AXIS_HEIGHT_DP;
   const leftDp = panels.some((panel) => panel.formatGridValue) ? GRID_LABEL_WIDTH_DP : DOT_RADIUS_DP;
   const rightDp = widthDp - DOT_RADIUS_DP;
@@ -114,7 +112,7 @@ export function TimeChart(props: TimeChartProps): ReactNode {
           setCursor(cursorText ? cursorMs + stepMs : startMs);
         }}
         style={{ height: heightDp }}
-        onLayout={handleLayout}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidthDp(layout.width)}
       >
         <Svg width={widthDp} height={heightDp} style={{ position: 'absolute' }}>
           {panels.map(renderPanel)}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useTheme, type ColorName, type Theme } from '../theme/theme';
 import { CORNER_RADIUS_DP, SPACING_DP, STROKE_WIDTH_DP, TOUCH_TARGET_DP } from '../theme/tokens';
+import { useStableCallback } from '../use-stable-callback';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'outlined' | 'plain' | 'destructive';
@@ -41,7 +42,7 @@ function getButtonColors(theme: Theme, variant: ButtonVariant): ButtonColors {
   return VARIANT_COLORS[theme.isNight && variant !== 'plain' ? 'outlined' : variant];
 }
 
-export function Button(props: ButtonProps): ReactNode {
+const ButtonView = memo(function ButtonView(props: ButtonProps): ReactNode {
   const { label, text = label, icon, variant = 'secondary', isFlexible, isDisabled, onPress } = props;
   const { size = variant === 'primary' ? 'primary' : 'minimum' } = props;
   const theme = useTheme();
@@ -73,6 +74,11 @@ export function Button(props: ButtonProps): ReactNode {
       )}
     </Touchable>
   );
+});
+
+/** A screen re-renders on each keystroke or fix. Its buttons do not, although their handlers are new each time. */
+export function Button({ onPress, ...props }: ButtonProps): ReactNode {
+  return <ButtonView {...props} onPress={useStableCallback(onPress)} />;
 }
 
 export function IconButton(props: Omit<ButtonProps, 'text'> & { readonly icon: IconComponent }): ReactNode {

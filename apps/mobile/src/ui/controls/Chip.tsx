@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Row } from '../layout/Stack';
 import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -13,7 +13,7 @@ export interface ChipProps {
   readonly isLarge?: boolean;
 }
 
-export function Chip({ text, icon, tone = 'neutral', isLarge }: ChipProps): ReactNode {
+export const Chip = memo(function Chip({ text, icon, tone = 'neutral', isLarge }: ChipProps): ReactNode {
   const { colors, isNight } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   const style = {
@@ -33,7 +33,7 @@ export function Chip({ text, icon, tone = 'neutral', isLarge }: ChipProps): Reac
       </Text>
     </Row>
   );
-}
+});
 
 export function ChipButton({ onPress, ...props }: ChipProps & { readonly onPress: () => void }): ReactNode {
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Rect, Text } from 'react-native-svg';
 import type { Typography } from '../text/Text';
 import { useTheme, type ColorName } from '../theme/theme';
@@ -17,7 +17,7 @@ export function estimateLabelWidthDp(text: string): number {
 }
 
 /** Text in a drawing, centred vertically on y. It does not scale: the same values are on the screen as text. */
-export function SvgLabel(props: SvgLabelProps): ReactNode {
+export const SvgLabel = memo(function SvgLabel(props: SvgLabelProps): ReactNode {
   const { x, y, text, size = 'caption', weight = 'regular', color = 'textSecondary', align = 'center' } = props;
   return (
     <Text
@@ -32,7 +32,7 @@ export function SvgLabel(props: SvgLabelProps): ReactNode {
       {text}
     </Text>
   );
-}
+});
 
 /** A label with a solid backing, centred on x and y. */
 export function SvgBadge({ x, y, text, color = 'text' }: Point & { text: string; color?: ColorName }): ReactNode {

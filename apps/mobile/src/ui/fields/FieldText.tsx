@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Caption, Text } from '../text/Text';
 
 export interface FieldLabelProps {
@@ -7,14 +7,14 @@ export interface FieldLabelProps {
   readonly hint?: string;
 }
 
-export function FieldLabel({ label, hint }: FieldLabelProps): ReactNode {
+export const FieldLabel = memo(function FieldLabel({ label, hint }: FieldLabelProps): ReactNode {
   return (
     <>
       <Text weight="strong">{label}</Text>
       {hint ? <Caption>{hint}</Caption> : null}
     </>
   );
-}
+});
 
 export function FieldError({ message }: { message: string | null }): ReactNode {
   return message ? (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING_DP, type Spacing } from '../theme/tokens';
 
 interface StackProps extends ViewProps {
@@ -12,11 +12,13 @@ interface StackProps extends ViewProps {
 
 export function Column({ gap = 'sm', align, justify, isFlexible, style, ...props }: StackProps): ReactNode {
   const stackStyle = { gap: SPACING_DP[gap], alignItems: align, justifyContent: justify };
-  return <View {...props} style={[stackStyle, isFlexible && { flex: 1 }, style]} />;
+  return <View {...props} style={[stackStyle, isFlexible && styles.flexible, style]} />;
 }
 
 export function Row({ canWrap, style, ...props }: StackProps & { readonly canWrap?: boolean }): ReactNode {
   return (
-    <Column align="center" {...props} style={[{ flexDirection: 'row' }, canWrap && { flexWrap: 'wrap' }, style]} />
+    <Column align="center" {...props} style={[styles.row, canWrap && styles.wrapping, style]} />
   );
 }
+
+const styles = StyleSheet.create({ flexible: { flex: 1 }, row: { flexDirection: 'row' }, wrapping: { flexWrap: 'wrap' } });
