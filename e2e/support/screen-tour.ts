@@ -36,7 +36,8 @@ export const SCREEN_TOUR: readonly TourStop[] = [
   createStop('create-vessel', 'Accept', fillFields(TEST_VESSEL)),
   createStop('home', 'Save > Allow location'),
   createStop('vessels', 'Vessels'),
-  createStop('settings', 'Back > Settings'),
+  createStop('vessel-form', 'Add vessel'),
+  createStop('settings', 'Back > Back > Settings'),
   createStop('sign-in', 'Sign in'),
   createStop('premium', 'Back > Premium'),
   createStop('backup', 'Buy Premium > Back > Make or restore a backup'),
@@ -45,17 +46,26 @@ export const SCREEN_TOUR: readonly TourStop[] = [
   createStop('licences', 'Back > Back > Licences'),
   createStop('tide-stations', 'Back > Back > Tides', fillFields({ 'Search stations': 'newlyn' })),
   createStop('tides', 'Newlyn'),
-  createStop('tide-gate', 'Back > Tide Gate', fillFields({ 'Charted depth': '-0.6', Name: 'River bar' })),
+  createStop('stream-stations', 'Change station', async (phone) => {
+    await phone.getRadio('Streams').click();
+    await phone.fillFields({ 'Search stations': 'deception pass narrows' });
+  }),
+  createStop('tidal-stream', 'Deception Pass'),
+  createStop('almanacs', 'Back', (phone) => phone.getRadio('Almanac').click()),
+  createStop('almanac', 'Type new tides'),
+  createStop('tide-gate', 'Back > Back > Tide Gate', fillFields({ 'Charted depth': '-0.6', Name: 'River bar' })),
+  createStop('my-gates', 'Save > My gates'),
   createStop(
     'under-keel-clearance',
-    'Save > Back > Under Keel Clearance',
+    'Back > Back > Under Keel Clearance',
     fillFields({ 'Charted depth': '3', 'Tide height': '0.5' }),
   ),
   createStop('weather', 'Back > Weather'),
   createStop('weather-position', 'Choose position'),
   createStop('grib-files', 'Back > Back > GRIB Viewer'),
   createStop('grib-request', 'Request by e-mail'),
-  createStop('grib-viewer', 'Back', pickFile('Import GRIB file', GRIB_FILE, 'Next step')),
+  createStop('grib-import', 'Back', pickFile('Import GRIB file', GRIB_FILE, 'Next step')),
+  createStop('grib-viewer', 'Back > celtic-sea'),
   createStop('grib-meteogram', 'Meteogram'),
   createStop('cloud-scanner', 'Back > Back > Back > Cloud Scanner', pickFile('Choose photo', SKY_PHOTO, 'Save')),
   createStop('sun-moon', 'Save > Back > Sun & Moon'),
@@ -73,7 +83,12 @@ export const SCREEN_TOUR: readonly TourStop[] = [
     'Start voyage > Add entry',
     fillFields({ 'Entry text': 'Shook out the reef off the Dodman' }),
   ),
-  createStop('snapshot', 'Save > Back > Snapshot'),
+  createStop('logbook-search', 'Save', async (phone) => {
+    await phone.fillFields({ Search: 'dodman' });
+    await phone.getButton('Entry at').nth(1).waitFor({ state: 'hidden' });
+  }),
+  createStop('entry', 'Entry at'),
+  createStop('snapshot', 'Back > Back > Snapshot'),
   createStop('scope-calculator', 'Done > Scope Calculator', fillFields({ Depth: '6', 'Tide rise': '2.8' })),
   createStop('anchor-form', 'Use in alarm > Drop anchor here'),
   createStop('anchor-armed', 'Arm', runScenario('swing-at-anchor', 9 * MINUTE_MS)),
