@@ -47,13 +47,14 @@ export function GuidePageScreen(): ReactNode {
 
 export function GuideScreen(): ReactNode {
   const navigation = useAppNavigation();
+  const { tools } = useTools();
   const pages = useAsyncValue(loadPages).value;
   return (
     <Screen title="Guide">
       {pages && (
         <Deferred>
           <Column>
-            {useTools().tools.map(({ id: pageId, icon }) => {
+            {tools.map(({ id: pageId, icon }) => {
               const page = pages.find(({ id }) => id === pageId);
               return (
                 page && (
