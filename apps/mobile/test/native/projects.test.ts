@@ -35,6 +35,14 @@ describe('Android project', () => {
     );
   });
 
+  test.each([
+    ['react-native-html-to-pdf', 'pdfbox-android', 'com.gemalto.jp2'],
+    ['react-native-compressor', 'isoparser', 'org.slf4j.impl'],
+  ])('%s uses %s, so R8 must accept the absence of %s', (libraryName, artifactName, packageName) => {
+    expect(readText(`../../node_modules/${libraryName}/android/build.gradle`)).toContain(artifactName);
+    expect(readText('android/app/proguard-rules.pro')).toContain(`-dontwarn ${packageName}.**`);
+  });
+
   test('every XML file is well-formed and its image references resolve', () => {
     const xmlPaths = readdirSync(path.join(APP_DIRECTORY, MAIN_DIRECTORY), { recursive: true }).filter((name) =>
       name.endsWith('.xml'),
