@@ -31,14 +31,16 @@ function classifyFailure({ status, response, error }: apn.ResponseFailure): Push
 export function createApnsProvider({ baseUrl, token, bundleId, timeoutMs, ca }: ApnsOptions): PushProvider {
   const { host, port } = new URL(baseUrl);
   // With an address the library ignores NODE_ENV. Its own retries are immediate, so they are left to the job queue.
-  const provider = new apn.Provider({
-    token,
-    address: host,
-    port: Number(port || 443),
-    connectionRetryLimit: 0,
-    requestTimeout: timeoutMs,
-    ...(ca && { ca: [ca] }),
-  });
+  const createClient = (): apn.Provider =>
+    new apn.Provider({
+      token,
+      address: host,
+      port: Number(port || 443),
+      connectionRetryLimit: 0,
+      requestTimeout: timeoutMs,
+      ...(ca && { ca: [ca] }),
+    });
+  let currentClient = createClient();
   return {
     async sendPush(message) {
       const { title, body, data, deviceToken } = message;
@@ -50,9 +52,15 @@ export function createApnsProvider({ baseUrl, token, bundleId, timeoutMs, ca }: 
         collapseId: getPushTag(data),
         rawPayload: { aps: { alert: { title, body }, ...getSoundSettings(message) }, body: data },
       });
-      const [failure] = (await provider.send(notification, encodeURIComponent(deviceToken))).failed;
+      const client = currentClient;
+      const [failure] = (await client.send(notification, encodeURIComponent(deviceToken))).failed;
+      // The library keeps a half-open connection after a timeout, so every retry on it would time out too.
+      if (failure && !failure.status && client === currentClient) {
+        currentClient = createClient();
+        void client.shutdown();
+      }
       return failure ? classifyFailure(failure) : { outcome: 'sent' };
     },
-    close: () => provider.shutdown(),
+    close: () => currentClient.shutdown(),
   };
 }
