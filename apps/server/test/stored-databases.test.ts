@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { padNumber } from '@skipper/geo';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase, executeStatement } from '../dev/databases';
 import { migrationSource } from '../migrations';
@@ -11,6 +12,10 @@ import { readPushes, startTestServer } from './support/test-server';
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, 'fixtures');
 const dumpNames = readdirSync(FIXTURE_DIRECTORY).filter((name) => name.endsWith('.sql'));
 const readFixture = (name) => readFileSync(path.join(FIXTURE_DIRECTORY, name), 'utf8');
+
+test('the latest migration has a dump', async () => {
+  expect(dumpNames).toContain(`database-${padNumber((await migrationSource.getMigrations()).length, 3)}.sql`);
+});
 
 test.each(dumpNames)('%s is migrated, answers as it did, and delivers its pending push', async (dumpName) => {
   const { timeMs, requests, pendingPush } = JSON.parse(readFixture(dumpName.replace('.sql', '.json')));
