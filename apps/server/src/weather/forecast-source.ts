@@ -72,7 +72,7 @@ function formatFilePath(template: string, runTimeMs: number, stepHours: number):
 
 /** Reads an .idx file, whose lines are `number:firstByte:d=runTime:name:level:step:`. */
 export function findByteRange(indexText: string, indexName: string): string | undefined {
-  const entries = [...indexText.matchAll(/^[\d.]+:(\d+):[^:]*:([^:]*:[^:]*):/gm)];
+  const entries = [...indexText.matchAll(/^[\d.]+:(\d+):[^:\n]*:([^:\n]*:[^:\n]*):/gm)];
   const firstByte = entries.find((entry) => entry[2] === indexName)?.[1];
   if (firstByte === undefined) return undefined;
   const nextFirstByte = entries.map((entry) => Number(entry[1])).find((offset) => offset > Number(firstByte));
