@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
+import { noRawTextRule } from './scripts/no-raw-text-rule.js';
 
 const SOURCE_FILES = ['{apps,packages}/*/src/**/*.{ts,tsx}', 'apps/mobile/index.ts'];
 const HERMES_FILES = ['packages/*/src/**', 'apps/mobile/src/**'];
@@ -65,6 +66,11 @@ export default defineConfig(
     files: ['apps/mobile/{src,dev}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    plugins: { native: { rules: { 'no-raw-text': noRawTextRule } } },
+    rules: { 'native/no-raw-text': 'error' },
   },
   {
     files: ['apps/mobile/src/{app,features,components,hooks,services}/**'],

@@ -1,4 +1,5 @@
 // Builds the release bundle of each platform in the arguments (default: both) and compiles it to Hermes bytecode.
+// Each bundle is then launched on Node, with stubs for the native modules.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -63,6 +64,7 @@ function buildBundle(platform: string): void {
   runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
   const sizesText = `${formatFileSize(bundlePath)} JavaScript, ${formatFileSize(bytecodePath)} Hermes bytecode`;
   console.log(`${platform}: ${sources.length} modules, ${sizesText}`);
+  runCommand(process.execPath, ['--import', 'tsx', 'test/native/launch/launch-bundle.mts', platform, bundlePath]);
 }
 
 for (const platform of process.argv.length > 2 ? process.argv.slice(2) : ['android', 'ios']) buildBundle(platform);
