@@ -1,6 +1,7 @@
 import { formatClockTime, formatDuration, formatUtcOffset, roundToMinuteMs } from '@skipper/geo';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import type { HeaderProps } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import type { SelectedDay } from '../../components/tides/use-selected-day';
@@ -41,8 +42,10 @@ export function DayScreen({ day, cursor, summary, children, ...headerProps }: Da
       renderSummary={isWide ? () => summary : undefined}
       footer={<DayNavigator {...day} onChange={cursor.setDate} />}
     >
-      {!isWide && summary}
-      {children}
+      <Deferred>
+        {!isWide && summary}
+        {children}
+      </Deferred>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useTheme, type ColorName, type Theme } from '../theme/theme';
 import { FONT_FAMILY, FONT_SIZE, FONT_WEIGHT } from '../theme/tokens';
@@ -38,10 +38,10 @@ function getTextStyle(theme: Theme, typography: Typography): TextStyle {
 type TextProps = Typography & NativeTextProps & { readonly 'aria-level'?: number };
 
 /** The theme applies the system's text size, so that layouts and drawings can use the same factor. */
-export function Text({ size, weight, color, align, style, ...props }: TextProps): ReactNode {
+export const Text = memo(function Text({ size, weight, color, align, style, ...props }: TextProps): ReactNode {
   const textStyle = getTextStyle(useTheme(), { size, weight, color, align });
   return <NativeText {...props} allowFontScaling={false} style={[textStyle, style]} />;
-}
+});
 
 export function Caption(props: TextProps): ReactNode {
   return <Text size="caption" color="textSecondary" {...props} />;
