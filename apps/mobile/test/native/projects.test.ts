@@ -31,7 +31,9 @@ describe('Android project', () => {
     expect(listAttributes('action', 'name')).toContain('android.speech.RecognitionService');
     expect(listAttributes('data', 'scheme')).toEqual(expect.arrayContaining(['skipper', 'content']));
     expect(listAttributes('data', 'mimeType')).toEqual(
-      expect.arrayContaining(['application/gpx+xml', 'application/octet-stream']),
+      expect.arrayContaining(
+        ['gpx+xml', 'octet-stream', 'zip', 'gzip', 'x-bzip2'].map((subtype) => `application/${subtype}`),
+      ),
     );
   });
 
@@ -73,6 +75,9 @@ describe('iOS project', () => {
     expect(readPlistStrings('Info.plist', 'UIBackgroundModes')).toEqual(['audio', 'fetch', 'location']);
     expect(readPlistStrings('Info.plist', 'BGTaskSchedulerPermittedIdentifiers')).toEqual(['com.transistorsoft.fetch']);
     expect(readPlistStrings('Info.plist', 'CFBundleURLSchemes')).toEqual(['skipper']);
+    expect(readPlistStrings('Info.plist', 'CFBundleDocumentTypes')).toEqual(
+      expect.arrayContaining(['public.zip-archive', 'org.gnu.gnu-zip-archive', 'public.bzip2-archive']),
+    );
     expect(readPlistStrings('Info.plist', 'UTImportedTypeDeclarations')).toEqual(
       expect.arrayContaining(['gpx', 'grb', 'grib2']),
     );

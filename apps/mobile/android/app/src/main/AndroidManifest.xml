@@ -80,6 +80,12 @@
         <data android:mimeType="application/grib"/>
         <data android:mimeType="application/x-grib"/>
         <data android:mimeType="application/x-grib2"/>
+        <!-- Backups and compressed GRIB files -->
+        <data android:mimeType="application/zip"/>
+        <data android:mimeType="application/x-zip-compressed"/>
+        <data android:mimeType="application/gzip"/>
+        <data android:mimeType="application/x-gzip"/>
+        <data android:mimeType="application/x-bzip2"/>
       </intent-filter>
     </activity>
   </application>
