@@ -1,5 +1,6 @@
 export * from './angles';
 export * from './formatting/durations';
+export * from './formatting/markup';
 export { formatFeetAndInches, formatNumber, padNumber, roundNumber, type Rounding } from './formatting/numbers';
 export * from './formatting/positions';
 export * from './formatting/times';

@@ -1,4 +1,5 @@
 import { normalizeLongitudeDeg } from '../angles';
+import { escapeElementText } from '../formatting/markup';
 import { isValidPosition } from '../geodesy';
 import type { Position } from '../types';
 import type { GpxDocument, GpxPoint } from './types';
@@ -7,14 +8,13 @@ export type GpxPointInput = Position & Partial<GpxPoint>;
 
 /** The complement of the Char production of XML 1.0. No escape can represent these characters. */
 const INVALID_CHARACTER_PATTERN = /[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
-const NAMED_ENTITIES: Readonly<Record<string, string>> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 
 function formatTextElement(tagName: string, text: string | null | undefined): string {
   if (!text) return '';
   // Readers normalize a literal carriage return, and trim literal white space at either end.
-  const escapedText = text
+  const escapedText = escapeElementText(text)
     .replace(INVALID_CHARACTER_PATTERN, '\ufffd')
-    .replace(/[&<>\r]|^\s|\s$/g, (character) => NAMED_ENTITIES[character] ?? `&#${character.charCodeAt(0)};`);
+    .replace(/\r|^\s|\s$/g, (character) => `&#${character.charCodeAt(0)};`);
   return `<${tagName}>${escapedText}</${tagName}>`;
 }
 

@@ -1,3 +1,4 @@
+import { escapeElementText } from '@skipper/geo';
 import type { Event, Notification } from 'react-native-notify-kit';
 import type { AlarmSound } from '../../alarm-player';
 import type { Clock } from '../../clock';
@@ -56,7 +57,12 @@ export function createAndroidNotificationScheduler(dependencies: NotificationDep
       sound,
       importance: notifyKit.AndroidImportance.HIGH,
     };
-    return { id, title: escapeHtml(title), body: escapeHtml(body), android: { ...android, ...alarmOptions } };
+    return {
+      id,
+      title: convertTextToHtml(title),
+      body: convertTextToHtml(body),
+      android: { ...android, ...alarmOptions },
+    };
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
@@ -104,6 +110,6 @@ export function createAndroidNotificationScheduler(dependencies: NotificationDep
 }
 
 /** notify-kit parses the title and body as HTML. */
-function escapeHtml(text: string): string {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
+function convertTextToHtml(text: string): string {
+  return escapeElementText(text).replace(/\n/g, '<br>');
 }
