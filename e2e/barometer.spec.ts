@@ -15,7 +15,7 @@ test('background logging reports a fast fall, and an offset leaves the tendency 
 
   await phone.simulator.setAppState('foreground');
   await phone.restartApp();
-  await phone.tapButtons('Barometer, 1022.1 hectopascals, Falling fast');
+  await phone.tapButtons('Barometer, 1022.1 hPa, sensor, Falling fast');
   await phone.fillFields({ Offset: '2,0' });
   await phone.tapButtons('Save');
   await expect(phone.getReadout('Pressure, 1024.1 hectopascals')).toBeVisible();

@@ -1,12 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { addVessel, armAlarm, emitFixesAt } from './support/test-boat';
+import { addVessel, armAlarm, emitFixesAt, shareWatch } from './support/test-boat';
 
 async function pairPhones(openPhone, server) {
   const boat = await openPhone({ serverUrl: server.url });
   await addVessel(boat, { Name: 'Halcyon' });
   await armAlarm(boat);
-  await boat.tapButtons('Share remotely', 'Buy Premium');
-  const code = (await boat.getReadout('Pairing code').getAttribute('aria-label')).slice(-6);
+  const code = await shareWatch(boat);
   const shore = await openPhone({ serverUrl: server.url, state: { volume: 0.2 } });
   await shore.tapButtons('Pair');
   await shore.fillFields({ Code: `${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase() });

@@ -31,7 +31,7 @@ test('offline, a station shows its curve and its high and low waters, and Home s
   const assetUrls = [];
   phone.page.on('request', (request) => request.url().includes('stations.generated') && assetUrls.push(request.url()));
   await phone.restartApp();
-  await expect(phone.getButton('Tides, High water 10:55 UTC−7')).toBeVisible();
+  await expect(phone.getButton('Tides, 10:55, UTC−7 · High')).toBeVisible();
   expect(assetUrls).toEqual([]);
   await phone.tapButtons('Tides');
   await phone.getSwitch('Favourite').click();
@@ -190,7 +190,7 @@ test('a saved pilot book rule stays readable after Premium lapses', async ({ ope
   await phone.tapButtons('Save');
   await expect(phone.getText('Saved in My gates')).toBeVisible();
   await phone.tapButtons('Back');
-  await expect(phone.getButton('Tide Gate, Alderney Race, Closed')).toBeVisible();
+  await expect(phone.getButton('Tide Gate, Closed, Alderney Race')).toBeVisible();
 
   await phone.simulator.setPhoneState({ isOnline: false, ownsPremium: false, wallClockOffsetMs: 500 * 86_400_000 });
   await phone.restartApp();

@@ -41,7 +41,7 @@ test('offline, a stored forecast shows its age and position until it ends', asyn
   await phone.getRadio('Thu 10 June').click();
   await expect(phone.getReadout('Gusts, 30 knots')).toBeVisible();
   await phone.tapButtons('Back');
-  await expect(phone.getButton('Weather, 16 knots, SW, building, Sample data')).toBeVisible();
+  await expect(phone.getButton('Weather, 16 kn, SW, building, Sample data')).toBeVisible();
 
   await phone.simulator.setPhoneState({ permissions, isOnline: false, wallClockOffsetMs: 2 * DAY_MS });
   await phone.restartApp();

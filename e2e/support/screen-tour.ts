@@ -3,7 +3,7 @@ import { computeCloudySkyColor, encodePhoto } from '../../packages/clouds/test/s
 import { encodeForecastFile } from '../../packages/grib/test/support/forecast-file';
 import { CHANNEL_CROSSING_FILE } from './channel-crossing';
 import type { Phone } from './phone';
-import { TEST_VESSEL } from './test-boat';
+import { shareWatch, TEST_VESSEL } from './test-boat';
 
 interface TourStop {
   name: string;
@@ -106,6 +106,18 @@ export const SCREEN_TOUR: readonly TourStop[] = [
   createStop('voyages', 'Voyages'),
   createStop('voyage', 'Back > Open voyage'),
   createStop('voyage-export', 'Export'),
+];
+
+/** The screens of running monitors, from the safety notice of a new phone. pairingCode is another phone's. */
+export const createMonitorTour = (pairingCode: string): TourStop[] => [
+  createStop('anchor-unarmed', 'Accept > Skip > Allow location > Anchor Alarm'),
+  createStop('share-panel', 'Drop anchor here > Arm', shareWatch),
+  createStop('pair-code', 'Back > Pair', fillFields({ Code: pairingCode })),
+  createStop('remote-monitor', 'Join', (phone) => phone.getButton('Check now').waitFor()),
+  createStop('watch-alarm-running', 'Back > Watch Alarm > Start'),
+  createStop('recording', 'Back > Voice Recorder > Record', (phone) => phone.simulator.advanceTime(5000)),
+  createStop('voyage-name', 'Back > Logbook > Start voyage', fillFields({ Name: 'Fowey to St Mawes' })),
+  createStop('six-monitors', 'Start voyage > MOB > Back > Back > Scope Calculator', fillFields({ Depth: '6' })),
 ];
 
 /** Taps each button after the app has finished handling the one before. */

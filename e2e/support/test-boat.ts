@@ -29,3 +29,9 @@ export async function armAlarm(phone: Phone, anchor = ANCHOR) {
   await phone.tapButtons('Arm');
   await phone.getButton('End watch').waitFor();
 }
+
+/** Buys Premium, shares the armed watch and returns its pairing code. */
+export async function shareWatch(phone: Phone) {
+  await phone.tapButtons('Share remotely', 'Buy Premium');
+  return (await phone.getReadout('Pairing code').getAttribute('aria-label')).slice(-6);
+}

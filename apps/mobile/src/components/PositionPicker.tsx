@@ -31,6 +31,7 @@ export function PositionPicker({ field, nearbyPosition, renderLayers, ...labelPr
   const { runAction, isRunning, errorMessage } = useAction();
   const [mapFocus, setMapFocus] = useState<MapFocus | null>(null);
   const name = labelProps.label.toLowerCase();
+  const mapText = mapFocus ? 'Hide map' : 'Pick on map';
 
   function toggleMap(): void {
     const center = field.value ?? nearbyPosition ?? services.location.store.getState();
@@ -49,18 +50,12 @@ export function PositionPicker({ field, nearbyPosition, renderLayers, ...labelPr
       <Row canWrap>
         <Button
           icon={LocateFixed}
-          label={`My position as ${name}`}
+          label={`My position as ${name}${isRunning ? ', waiting' : ''}`}
           text={isRunning ? 'Waiting…' : 'My position'}
           isFlexible
           onPress={() => runAction(takeFix)}
         />
-        <Button
-          icon={MapIcon}
-          label={`Map for ${name}`}
-          text={mapFocus ? 'Hide map' : 'Pick on map'}
-          isFlexible
-          onPress={toggleMap}
-        />
+        <Button icon={MapIcon} label={`${mapText}: ${name}`} text={mapText} isFlexible onPress={toggleMap} />
       </Row>
       <ErrorBanner message={errorMessage} />
       {mapFocus && (

@@ -27,8 +27,14 @@ function HomeHeader({ hasMobButton }: { hasMobButton: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const vesselName = useActiveVessel()?.name ?? 'My boat';
   const { marginDp } = useWindowLayout();
+  const actions = (
+    <>
+      <NightThemeButton />
+      <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+    </>
+  );
   return (
-    <HeaderRow hasMobButton={hasMobButton}>
+    <HeaderRow hasMobButton={hasMobButton} hasStatusChips actions={actions}>
       <Touchable
         label={`Vessels, ${vesselName}`}
         style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING_DP.xs, paddingLeft: marginDp }}
@@ -39,8 +45,6 @@ function HomeHeader({ hasMobButton }: { hasMobButton: boolean }): ReactNode {
         </Text>
         <Icon icon={ChevronDown} color="textSecondary" />
       </Touchable>
-      <NightThemeButton />
-      <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
     </HeaderRow>
   );
 }

@@ -16,11 +16,14 @@ import { useBackButtonCapture } from '../../ui/feedback/use-back-button';
 import { Column } from '../../ui/layout/Stack';
 import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Text } from '../../ui/text/Text';
+import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { createAlarmTheme, ThemeContext, useTheme } from '../../ui/theme/theme';
 import { READOUT_FONT_SIZE } from '../../ui/theme/tokens';
 import { PulsingBell } from './PulsingBell';
 
 const MINIMUM_TALL_HEIGHT_DP = 740;
+/** An alarm is read without scrolling. */
+const MAXIMUM_FONT_SCALE = 1.3;
 
 export function AlarmOverlay({ alarm }: { alarm: Alarm }): ReactNode {
   const { alarms } = useServices();
@@ -29,6 +32,7 @@ export function AlarmOverlay({ alarm }: { alarm: Alarm }): ReactNode {
   const tool = useTools().tools.find(({ id }) => id === getToolId(alarm.id));
   const AlarmDetail = tool?.AlarmDetail ?? AlarmBodyText;
   const isTall = heightDp >= MINIMUM_TALL_HEIGHT_DP;
+  const hasBell = heightDp >= MINIMUM_TALL_HEIGHT_DP * Math.min(theme.fontScale, MAXIMUM_FONT_SCALE);
   const fontSize = READOUT_FONT_SIZE[isTall ? 'medium' : 'small'];
   useBackButtonCapture();
   useAnnouncement(alarm.title);
@@ -53,12 +57,14 @@ export function AlarmOverlay({ alarm }: { alarm: Alarm }): ReactNode {
         </HeaderRow>
         <ScreenBody footer={acknowledgeButton}>
           <Column justify="center" style={{ flexGrow: 1 }}>
-            <FaultBoundary>{isTall && <PulsingBell />}</FaultBoundary>
+            <FaultBoundary>{hasBell && <PulsingBell />}</FaultBoundary>
             <Text role="heading" weight="bold" align="center" style={{ fontSize, lineHeight: fontSize * 1.15 }}>
               {alarm.title}
             </Text>
             <FaultBoundary fallback={<AlarmBodyText alarm={alarm} />}>
-              <AlarmDetail alarm={alarm} />
+              <FontScaleLimit maximum={MAXIMUM_FONT_SCALE}>
+                <AlarmDetail alarm={alarm} />
+              </FontScaleLimit>
             </FaultBoundary>
           </Column>
         </ScreenBody>

@@ -39,7 +39,8 @@ interface MapSheetProps {
 export function MapSheet({ map, containerHeightDp, sheetHeightDp, children }: MapSheetProps): ReactNode {
   const { colors } = useTheme();
   const [snapIndex, setSnapIndex] = useState(DEFAULT_SNAP_INDEX);
-  const defaultHeightDp = Math.round(Math.min(sheetHeightDp, containerHeightDp * 0.6));
+  const maximumDefaultHeightDp = Math.max(containerHeightDp * 0.6, LOWEST_HEIGHT_DP);
+  const defaultHeightDp = Math.floor(Math.min(sheetHeightDp, maximumDefaultHeightDp, containerHeightDp - 1));
   const snapPoints = useMemo(
     () => [Math.min(LOWEST_HEIGHT_DP, defaultHeightDp - 1), defaultHeightDp, containerHeightDp],
     [defaultHeightDp, containerHeightDp],

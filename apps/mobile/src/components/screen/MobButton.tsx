@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/use-services';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Column } from '../../ui/layout/Stack';
+import { useIsNarrow } from '../../ui/layout/WindowLayout';
 import { Icon } from '../../ui/text/Icon';
 import { Text } from '../../ui/text/Text';
 import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
@@ -21,11 +22,12 @@ export const MobButton = memo(function MobButton({ isLarge }: { isLarge?: boolea
   const { mob } = useServices();
   const { openTool } = useTools();
   const { colors, isNight } = useTheme();
+  const isNarrow = useIsNarrow();
   const color = isNight ? 'alarm' : 'onAlarmFill';
   const isOutlined = isNight || colors.background === colors.alarmFill;
   return (
     <Touchable
-      label="MOB, man overboard"
+      label={isLarge ? 'MOB, man overboard, one tap' : 'MOB, man overboard'}
       background={isNight ? 'background' : 'alarmFill'}
       style={[
         isLarge ? styles.large : styles.small,
@@ -44,9 +46,11 @@ export const MobButton = memo(function MobButton({ isLarge }: { isLarge?: boolea
           </Text>
         </FontScaleLimit>
         {isLarge && (
-          <Text weight="strong" color={color}>
-            Man overboard · one tap
-          </Text>
+          <FontScaleLimit maximum={1.3}>
+            <Text size={isNarrow ? 'caption' : 'body'} weight="strong" color={color}>
+              Man overboard · one tap
+            </Text>
+          </FontScaleLimit>
         )}
       </Column>
     </Touchable>
@@ -60,7 +64,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING_DP.lg,
     minHeight: TOUCH_TARGET_DP.emergency,
-    paddingHorizontal: SPACING_DP.xl,
+    paddingLeft: SPACING_DP.xl,
+    paddingRight: SPACING_DP.sm,
     paddingVertical: SPACING_DP.sm,
     borderRadius: CORNER_RADIUS_DP.card,
   },

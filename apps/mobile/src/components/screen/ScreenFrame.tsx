@@ -1,9 +1,9 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
+import { KeyboardLayout } from '../../ui/layout/KeyboardLayout';
 import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { SafeArea } from './SafeArea';
 import { SafetyBanners } from './SafetyBanners';
-import { StatusChips } from './StatusChips';
 
 /** false while a screen that has just opened shows only its header, MOB button and alarm banners. */
 export const BodyMountContext = createContext(true);
@@ -14,30 +14,23 @@ function FrameBody({ children }: { children: ReactNode }): ReactNode {
 
 interface ScreenFrameProps {
   readonly header: ReactNode;
-  readonly hasStatusChips?: boolean;
   /** For the screen that a ringing alarm must not cover. */
   readonly showsRingingAlarms?: boolean;
   readonly children: ReactNode;
 }
 
-export function ScreenFrame({
-  header,
-  hasStatusChips = true,
-  showsRingingAlarms,
-  children,
-}: ScreenFrameProps): ReactNode {
+export function ScreenFrame({ header, showsRingingAlarms, children }: ScreenFrameProps): ReactNode {
   return (
     <SafeArea>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardLayout>
         {header}
         <FontScaleLimit maximum={1.3}>
           <ScrollView keyboardShouldPersistTaps="always" style={{ flexGrow: 0, flexShrink: 0, maxHeight: '30%' }}>
             <SafetyBanners showsRingingAlarms={showsRingingAlarms} />
-            {hasStatusChips && <StatusChips />}
           </ScrollView>
         </FontScaleLimit>
         <FrameBody>{children}</FrameBody>
-      </KeyboardAvoidingView>
+      </KeyboardLayout>
     </SafeArea>
   );
 }

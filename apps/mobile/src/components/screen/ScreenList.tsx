@@ -19,6 +19,7 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
   return (
     <View style={[useContentStyle(), { flex: 1 }]}>
       <FlashList
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         CellRendererComponent={ListCell}

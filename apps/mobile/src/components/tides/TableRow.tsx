@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Row } from '../../ui/layout/Stack';
+import { useIsNarrow } from '../../ui/layout/WindowLayout';
 import { Icon, type IconComponent } from '../../ui/text/Icon';
 import { Text } from '../../ui/text/Text';
 import { TONE_COLORS, useTheme, type Tone } from '../../ui/theme/theme';
@@ -25,7 +26,7 @@ export function TableRow({ label, icon, title, tone, children }: TableRowProps):
   const style = {
     minHeight: TABLE_ROW_HEIGHT_DP,
     alignContent: 'center',
-    paddingHorizontal: SPACING_DP.md,
+    paddingHorizontal: useIsNarrow() ? SPACING_DP.xs : SPACING_DP.md,
     paddingVertical: SPACING_DP.xs,
     borderRadius: CORNER_RADIUS_DP.control,
     borderWidth: STROKE_WIDTH_DP.grid,

@@ -4,13 +4,14 @@ import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { formatRangeOffset } from '../../format/date-time';
+import { joinDetails } from '../../format/details';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import { Button } from '../../ui/controls/Button';
 import { Chip } from '../../ui/controls/Chip';
 import { Row } from '../../ui/layout/Stack';
 import { Caption } from '../../ui/text/Text';
 import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
-import { formatRangeOffset, joinDetails } from './tide-text';
 import { useStationDistanceNm } from './use-tide-source';
 
 /** Marks an estimated station, and one that is far from the boat. Renders nothing for any other source. */

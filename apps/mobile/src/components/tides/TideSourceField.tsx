@@ -1,9 +1,10 @@
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
+import { joinDetails } from '../../format/details';
 import { ListRow } from '../../ui/controls/ListRow';
 import { useUnits } from '../../ui/units';
 import { LoadFailureBanner } from '../LoadFailureBanner';
-import { formatStationDistance, joinDetails } from './tide-text';
+import { formatStationDistance } from './tide-text';
 import { EditAlmanacButton } from './TideNotes';
 import { useStationDistanceNm, type TideSourceFieldState } from './use-tide-source';
 

@@ -1,6 +1,6 @@
 import { computeLimitHeightM, formatTimeOffset, type ClearanceLimit, type Gate } from '@skipper/tides';
+import { joinDetails } from '../../format/details';
 import type { UnitFormatter } from '../../format/unit-formatter';
-import { joinDetails } from './tide-text';
 
 /** 'HW Dover −0:40 to +2:00', 'Dries 4.2 m · draft 1.8 m · clearance 0.5 m' */
 export function describeGate(units: UnitFormatter, { condition, source }: Gate): string {

@@ -1,4 +1,4 @@
-import { formatClockTime, formatUtcOffset, MINUTE_MS, roundToMinuteMs, type TimeRange } from '@skipper/geo';
+import { formatClockTime, MINUTE_MS, roundToMinuteMs, type TimeRange } from '@skipper/geo';
 import type { FormattedQuantity, UnitFormatter } from '../../format/unit-formatter';
 
 /** A Clearance is rounded to 1 mm, so 0.3 ft is held as 0.091 m, which alone would round down to 0.2 ft. */
@@ -29,15 +29,4 @@ export function formatStationDistance(units: UnitFormatter, distanceNm: number |
   return distanceNm === null
     ? null
     : `${units.formatDistance(distanceNm, { fractionDigits: distanceNm < 10 ? 1 : 0 }).text} away`;
-}
-
-export function joinDetails(...details: readonly (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
-/** 'UTC+1', or 'UTC+1, then UTC' when the clocks change in range. */
-export function formatRangeOffset({ startMs, endMs }: TimeRange, timeZone: string): string {
-  return [
-    ...new Set([startMs, Math.max(startMs, endMs - 1)].map((timestampMs) => formatUtcOffset(timestampMs, timeZone))),
-  ].join(', then ');
 }

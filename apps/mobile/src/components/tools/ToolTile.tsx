@@ -12,25 +12,38 @@ import { useTools } from './use-tools';
 
 const MINIMUM_WIDTH_DP = { 1: 2000, 2: 140, 3: 112, 4: 80 } as const;
 
+/** Four tiles that do not fit one row form two rows of two. */
+function computeMinimumWidthDp(
+  columnCount: keyof typeof MINIMUM_WIDTH_DP,
+  fontScale: number,
+  rowWidthDp: number,
+): number {
+  const widthDp = Math.min(MINIMUM_WIDTH_DP[columnCount] * fontScale, rowWidthDp);
+  const isWrappingFour = columnCount === 4 && 4 * widthDp + 3 * SPACING_DP.sm > rowWidthDp;
+  return isWrappingFour ? Math.max(widthDp, rowWidthDp / 3) : widthDp;
+}
+
 interface ToolTileProps extends TileProps {
   /** A short live value beside the icon. */
   readonly badge?: string;
   readonly badgeColor?: ColorName;
   /** Larger live content, under the title. */
   readonly children?: ReactNode;
-  /** What a screen reader says for children. */
+  /** Follows the title in the label, instead of badge. It contains the visible text in order, for voice control. */
   readonly summary?: string;
+  /** The main value in full words. */
+  readonly spokenValue?: string;
 }
 
 export function ToolTile({ tool, ...liveProps }: ToolTileProps): ReactNode {
   const isLocked = !useIsPremium() && tool.isPremium;
   const content: typeof liveProps = isLocked ? { badge: 'Premium' } : liveProps;
-  const { badge, badgeColor = 'textSecondary', children, summary } = content;
+  const { badge, badgeColor = 'textSecondary', children, summary = badge, spokenValue } = content;
   const { openTool } = useTools();
   const { fontScale } = useTheme();
   const { contentWidthDp } = useWindowLayout();
   const { columnCount = 3, shortTitle = tool.title } = tool.tile ?? {};
-  const minimumWidthDp = Math.min(MINIMUM_WIDTH_DP[columnCount] * fontScale, contentWidthDp);
+  const minimumWidthDp = computeMinimumWidthDp(columnCount, fontScale, contentWidthDp);
   const title = (
     <Text size="caption" weight="strong">
       {shortTitle}
@@ -40,6 +53,7 @@ export function ToolTile({ tool, ...liveProps }: ToolTileProps): ReactNode {
     flexGrow: 1,
     flexBasis: minimumWidthDp,
     minHeight: 76,
+    flexDirection: children ? 'column' : 'column-reverse',
     justifyContent: children ? 'flex-start' : 'space-between',
     gap: 2,
     padding: SPACING_DP.md,
@@ -47,11 +61,13 @@ export function ToolTile({ tool, ...liveProps }: ToolTileProps): ReactNode {
   } as const;
   return (
     <Touchable
-      label={[tool.title, summary, badge].filter(Boolean).join(', ')}
+      label={summary ? `${tool.title}, ${summary}` : tool.title}
+      accessibilityHint={spokenValue}
       background="surface"
       style={style}
       onPress={() => openTool(tool.id)}
     >
+      {children ? null : title}
       <Row gap="xs" style={children ? { marginRight: -SPACING_DP.sm } : null}>
         <Icon icon={tool.icon} size={children ? 'inline' : 'control'} color="accent" />
         {children ? title : null}
@@ -61,7 +77,7 @@ export function ToolTile({ tool, ...liveProps }: ToolTileProps): ReactNode {
           </Caption>
         ) : null}
       </Row>
-      {children ? <ContentWidth widthDp={minimumWidthDp - SPACING_DP.md}>{children}</ContentWidth> : title}
+      {children ? <ContentWidth widthDp={minimumWidthDp - SPACING_DP.md}>{children}</ContentWidth> : null}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import { getIsoDate, type Position } from '@skipper/geo';
 import { greatest, least } from 'd3-array';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { formatRangeOffset } from '../../format/date-time';
 import { useTimeZone } from '../../hooks/use-time';
 import type { Conditions } from '../../services/weather/conditions';
 import { useWindowLayout } from '../../ui/layout/WindowLayout';
@@ -10,7 +11,6 @@ import { useUnits } from '../../ui/units';
 import { Deferred } from '../Deferred';
 import type { HeaderProps } from '../screen/Header';
 import { Screen } from '../screen/Screen';
-import { formatRangeOffset } from '../tides/tide-text';
 import { ColorLegend } from './ColorLegend';
 import { DaySelector } from './DaySelector';
 import { groupByDay, type ForecastDay } from './forecast-days';

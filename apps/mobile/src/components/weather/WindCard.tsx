@@ -4,6 +4,7 @@ import { formatBearing } from '../../format/unit-formatter';
 import { computeBeaufortForce, type Conditions } from '../../services/weather/conditions';
 import { Card } from '../../ui/layout/Card';
 import { Column, Row } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Readout } from '../../ui/text/Readout';
 import { Caption } from '../../ui/text/Text';
 import { SPACING_DP } from '../../ui/theme/tokens';
@@ -11,13 +12,18 @@ import { useUnits } from '../../ui/units';
 import { formatWindSpeed } from './weather-text';
 import { WindIcon } from './WindArrow';
 
+/** Below this width the compass and the readouts shrink to stay in one row. */
+const FULL_SIZE_WIDTH_DP = 350;
+
 export function WindCard({ conditions }: { conditions: Conditions }): ReactNode {
   const units = useUnits();
   const { windSpeedKn, windFromDeg, gustKn } = conditions;
+  const isNarrow = useWindowLayout().contentWidthDp < FULL_SIZE_WIDTH_DP;
+  const widthShare = isNarrow ? 0.3 : 0.36;
   return (
     <Card isInstrument style={{ paddingVertical: SPACING_DP.md }}>
-      <Row gap="md">
-        <WindIcon windFromDeg={windFromDeg} sizeDp={80} color="accent" hasCompass />
+      <Row gap={isNarrow ? 'xs' : 'md'}>
+        <WindIcon windFromDeg={windFromDeg} sizeDp={isNarrow ? 56 : 80} color="accent" hasCompass />
         <Row isFlexible canWrap justify="space-between">
           <Column gap="none" style={{ maxWidth: '100%' }}>
             <Caption>
@@ -29,7 +35,7 @@ export function WindCard({ conditions }: { conditions: Conditions }): ReactNode 
               label="Wind"
               isLabelHidden
               size="medium"
-              widthShare={0.36}
+              widthShare={widthShare}
               quantity={formatWindSpeed(units, windSpeedKn)}
               spokenState={windSpeedKn === null ? undefined : `force ${computeBeaufortForce(windSpeedKn)}`}
             />
@@ -39,7 +45,7 @@ export function WindCard({ conditions }: { conditions: Conditions }): ReactNode 
               label="Gusts"
               size="medium"
               color="warning"
-              widthShare={0.36}
+              widthShare={widthShare}
               quantity={formatWindSpeed(units, gustKn)}
             />
           )}

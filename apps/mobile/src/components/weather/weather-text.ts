@@ -1,9 +1,9 @@
 import { formatClockTime, formatCompassPoint, formatDate, formatWeekday } from '@skipper/geo';
 import { bisectRight } from 'd3-array';
+import { joinDetails } from '../../format/details';
 import type { FormattedQuantity, UnitFormatter } from '../../format/unit-formatter';
 import type { Conditions } from '../../services/weather/conditions';
 import { WIND_SCALE_LOWER_BOUNDS_KN, type Theme } from '../../ui/theme/theme';
-import { joinDetails } from '../tides/tide-text';
 
 export function formatWindSpeed(units: UnitFormatter, speedKn: number | null | undefined): FormattedQuantity {
   return units.formatSpeed(speedKn, { fractionDigits: 0 });

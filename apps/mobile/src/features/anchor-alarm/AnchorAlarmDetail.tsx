@@ -27,7 +27,7 @@ export function AnchorAlarmDetail({ alarm }: { alarm: Alarm }): ReactNode {
       ) : (
         <AlarmBodyText alarm={alarm} />
       )}
-      {plotData && <AnchorPlot data={plotData} label={null} style={{ flexGrow: 1, minHeight: 130, maxHeight: 320 }} />}
+      {plotData && <AnchorPlot data={plotData} label={null} style={{ flexGrow: 1, minHeight: 100, maxHeight: 320 }} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useState, type ReactNode } from 'react';
 import { MapScreen } from '../../components/screen/MapScreen';
 import { useTools } from '../../components/tools/use-tools';
+import { joinDetails } from '../../format/details';
 import { useAction } from '../../hooks/use-action';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useAppNavigation, useRouteParams } from '../../hooks/use-navigation';
@@ -133,7 +134,7 @@ export function AnchorAlarmScreen(): ReactNode {
   return (
     <MapScreen
       title="Anchor Alarm"
-      subtitle={[watch?.name, armedText].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(watch?.name, armedText)}
       sheetHeightDp={SHEET_HEIGHT_DP}
       contentKey={isEditing ? 'form' : (shownCode ?? 'watch')}
       errorMessage={isEditing ? errorMessage : shareAction.errorMessage}

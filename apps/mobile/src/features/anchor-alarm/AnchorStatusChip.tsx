@@ -1,8 +1,9 @@
 import Anchor from 'lucide-react-native/icons/anchor';
 import type { ReactNode } from 'react';
+import { StatusChipButton } from '../../components/screen/StatusChips';
+import { joinDetails } from '../../format/details';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
-import { ChipButton } from '../../ui/controls/Chip';
 import { useUnits } from '../../ui/units';
 import { useAnchorStatus } from './use-anchor-status';
 
@@ -12,7 +13,7 @@ export function AnchorStatusChip({ onPress }: { onPress: () => void }): ReactNod
   const units = useUnits();
   if (!watch) return null;
   const issueTitle = isArmed && (issues[0]?.title ?? (sharingFault && `Sharing ${sharingFault}`));
-  const text = [chip.text, issueTitle || (isArmed && hasCurrentFix && units.formatRange(distanceM).text)];
+  const text = joinDetails(chip.text, issueTitle || (isArmed && hasCurrentFix && units.formatRange(distanceM).text));
   const tone = issueTitle && chip.tone === 'ok' ? 'warning' : chip.tone;
-  return <ChipButton icon={Anchor} tone={tone} text={text.filter(Boolean).join(' · ')} onPress={onPress} />;
+  return <StatusChipButton icon={Anchor} tone={tone} text={text} onPress={onPress} />;
 }

@@ -30,11 +30,20 @@ export function AnchorTile({ tool }: TileProps): ReactNode {
   const units = useUnits();
   const color = watch ? TONE_COLORS[chip.tone].foreground : 'textSecondary';
   const distance = units.formatRange(hasCurrentFix ? distanceM : null);
-  const label = [tool.title, chip.text, watch?.armedAtMs && distance.spokenText].filter(Boolean).join(', ');
+  const radiusText = `of ${units.formatRange(watch?.radiusM).text}`;
+  const armedText = watch?.armedAtMs ? `Armed ${formatDuration(Math.max(0, now.timeMs - watch.armedAtMs))}` : null;
+  const unarmedText = watch ? 'Not armed · anchor marked' : 'Not armed';
+  const summary = armedText ? `${chip.text}, ${distance.text} ${radiusText}, ${armedText}` : unarmedText;
   return (
-    <Touchable label={label} background="instrument" style={TILE_STYLE} onPress={() => openTool(tool.id)}>
+    <Touchable
+      label={`${tool.title}, ${summary}`}
+      accessibilityHint={armedText ? `Distance to anchor, ${distance.spokenText}` : undefined}
+      background="instrument"
+      style={TILE_STYLE}
+      onPress={() => openTool(tool.id)}
+    >
       <InstrumentTheme>
-        {watch?.armedAtMs && plotData ? (
+        {armedText && plotData ? (
           <>
             <Column gap="none" isFlexible>
               <Row gap="xs">
@@ -43,9 +52,9 @@ export function AnchorTile({ tool }: TileProps): ReactNode {
               </Row>
               <Row canWrap align="baseline" style={{ rowGap: 0 }}>
                 <Readout label="Distance to anchor" isLabelHidden size="medium" widthShare={0.5} quantity={distance} />
-                <Text color="textSecondary">{`of ${units.formatRange(watch.radiusM).text}`}</Text>
+                <Text color="textSecondary">{radiusText}</Text>
               </Row>
-              <Caption>{`Armed ${formatDuration(Math.max(0, now.timeMs - watch.armedAtMs))}`}</Caption>
+              <Caption>{armedText}</Caption>
             </Column>
             {fontScale < 1.5 && (
               <AnchorPlot data={plotData} label={null} style={{ width: 116, height: 116, margin: -10 }} />
@@ -57,7 +66,7 @@ export function AnchorTile({ tool }: TileProps): ReactNode {
               <Text size="heading" weight="bold">
                 {tool.title}
               </Text>
-              <Caption color={color}>{watch ? 'Anchor marked, but not armed' : 'Not armed'}</Caption>
+              <Caption color={color}>{unarmedText}</Caption>
             </Column>
             <Icon icon={tool.icon} size="emergency" color="accent" />
           </>

@@ -4,6 +4,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Share2 from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { joinDetails } from '../../format/details';
 import { usePolling } from '../../hooks/use-polling';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
@@ -38,13 +39,11 @@ function describeReceiver(receiver: RemoteReceiver, session: RemoteSession): str
   const testResult = testAlert?.acknowledgedReceiverIds.includes(receiver.id)
     ? 'heard the test'
     : 'test not yet answered';
-  return [
+  return joinDetails(
     `Seen ${formatAge(receiver.lastSeenAgeMs)}`,
     testAlert && testResult,
     !receiver.canReceivePush && 'alerts may take a minute',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 interface SharePanelProps {

@@ -7,6 +7,7 @@ import { ScreenList } from '../../components/screen/ScreenList';
 import { SidePanelLayout } from '../../components/screen/SidePanelLayout';
 import type { TileProps } from '../../components/tools/tool-descriptor';
 import { ToolTile } from '../../components/tools/ToolTile';
+import { joinDetails } from '../../format/details';
 import { formatCount } from '../../format/plural';
 import { useLiveQuery } from '../../hooks/use-async-value';
 import { useAppNavigation } from '../../hooks/use-navigation';
@@ -45,7 +46,7 @@ function AnchorageList({ summaries }: { summaries: readonly AnchorageSummary[] }
       <ListRow
         icon={Anchor}
         title={item.name || units.formatPosition(item)}
-        detail={details.filter(Boolean).join(' · ')}
+        detail={joinDetails(...details)}
         background={item.id === selectedId ? 'accentSurface' : 'surface'}
         onPress={() => (isWide ? setChosenId(item.id) : navigation.navigate('Anchorage', { watchId: item.id }))}
       />

@@ -20,7 +20,7 @@ export function BarometerTile({ tool }: TileProps): ReactNode {
     return <ToolTile tool={tool} badge={source === 'none' ? 'No sensor' : undefined} />;
   const trendText = tendency ? formatTrend(tendency) : 'No trend yet';
   return (
-    <ToolTile tool={tool} summary={`${pressure.spokenText}, ${trendText}, ${source}`}>
+    <ToolTile tool={tool} summary={`${pressure.text}, ${source}, ${trendText}`} spokenValue={pressure.spokenText}>
       <Readout label="Pressure" isLabelHidden quantity={createQuantity(pressure.value)} />
       <Caption>{`${pressure.unit}, ${source}`}</Caption>
       <Caption color={tendency?.trend === 'falling fast' ? 'warning' : 'textSecondary'}>{trendText}</Caption>

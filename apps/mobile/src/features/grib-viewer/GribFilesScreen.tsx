@@ -21,6 +21,7 @@ import { Touchable } from '../../ui/controls/Touchable';
 import { useConfirmation } from '../../ui/feedback/confirmation';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { Column, Row } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Caption, Text } from '../../ui/text/Text';
 import { useTheme } from '../../ui/theme/theme';
 import { CORNER_RADIUS_DP, SPACING_DP } from '../../ui/theme/tokens';
@@ -62,6 +63,7 @@ export function GribFilesScreen(): ReactNode {
   const { grib, platform } = useServices();
   const navigation = useAppNavigation();
   const { requirePremium } = useTools();
+  const { isWide } = useWindowLayout();
   const isPremium = useIsPremium();
   const requestConfirmation = useConfirmation();
   const { runAction, errorMessage } = useAction('That did not work. Try again.');
@@ -86,10 +88,16 @@ export function GribFilesScreen(): ReactNode {
       hasOwnScrolling={hasFiles}
       errorMessage={errorMessage}
       footer={
-        <Column isFlexible>
-          <Button icon={Mail} label="Request by e-mail" onPress={() => navigation.navigate('GribRequest')} />
+        <Column isFlexible style={isWide && hasFiles && { flexDirection: 'row' }}>
+          <Button
+            icon={Mail}
+            label="Request by e-mail"
+            isFlexible={isWide}
+            onPress={() => navigation.navigate('GribRequest')}
+          />
           <Button
             variant="primary"
+            isFlexible={isWide}
             label={isPremium ? 'Import GRIB file' : 'Import GRIB file (Premium)'}
             onPress={() => requirePremium(() => runAction(pickFile))}
           />

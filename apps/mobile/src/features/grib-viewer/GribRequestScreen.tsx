@@ -117,7 +117,7 @@ export function GribRequestScreen(): ReactNode {
 
   return (
     <MapScreen
-      title="Request by e-mail"
+      title="GRIB request"
       subtitle="Move the map to the area"
       sheetHeightDp={320}
       errorMessage={errorMessage}

@@ -1,9 +1,9 @@
 import { formatCompassPoint, formatDate, formatUtcOffset, HOUR_MS } from '@skipper/geo';
 import type { GribConditions, GribLayer, GribSummary } from '@skipper/grib';
 import type { ReactNode } from 'react';
-import { joinDetails } from '../../components/tides/tide-text';
 import { ColorLegend } from '../../components/weather/ColorLegend';
 import { formatDayTime } from '../../components/weather/weather-text';
+import { joinDetails } from '../../format/details';
 import { formatCompactNumber, type FormattedQuantity, type UnitFormatter } from '../../format/unit-formatter';
 import { useTimeZone } from '../../hooks/use-time';
 import { Column, Row } from '../../ui/layout/Stack';

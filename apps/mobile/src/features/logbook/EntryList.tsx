@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/use-services';
 import { describeEntryDay, groupByDay } from '../../services/logbook/entry-description';
 import type { LogEntry } from '../../services/logbook/entry-repository';
 import { Banner } from '../../ui/feedback/Banner';
+import { Column } from '../../ui/layout/Stack';
 import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Caption } from '../../ui/text/Text';
 import { SPACING_DP } from '../../ui/theme/tokens';
@@ -23,10 +24,12 @@ interface EntryListProps {
   readonly voyageId: string | null;
   readonly searchText: string;
   readonly header: ReactElement;
+  /** Under the selected entry in a wide window, so that the list has the whole height. */
+  readonly detailFooter: ReactNode;
 }
 
 /** The timeline, most recent first. In a wide window the selected entry is shown beside it. */
-export function EntryList({ voyageId, searchText, header }: EntryListProps): ReactNode {
+export function EntryList({ voyageId, searchText, header, detailFooter }: EntryListProps): ReactNode {
   const { logbook } = useServices();
   const navigation = useAppNavigation();
   const { isWide } = useWindowLayout();
@@ -83,7 +86,8 @@ export function EntryList({ voyageId, searchText, header }: EntryListProps): Rea
   );
   return isWide ? (
     <SidePanelLayout panel={list}>
-      {selectedId ? <EntryDetail key={selectedId} entryId={selectedId} /> : null}
+      <Column isFlexible>{selectedId ? <EntryDetail key={selectedId} entryId={selectedId} /> : null}</Column>
+      {detailFooter}
     </SidePanelLayout>
   ) : (
     list

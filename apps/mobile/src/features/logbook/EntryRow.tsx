@@ -112,11 +112,11 @@ export const EntryRow = memo(function EntryRow({ entry, isLastOfDay, isSelected,
           style={{ padding: SPACING_DP.xs, paddingTop: 6, borderRadius: SPACING_DP.sm }}
           onPress={() => onOpen(id)}
         >
-          <Row align="baseline">
+          <Row align="baseline" style={{ flexDirection: 'row-reverse' }}>
+            <Caption>{timeText}</Caption>
             <Text weight="strong" numberOfLines={4} style={{ flex: 1 }}>
               {headline}
             </Text>
-            <Caption>{timeText}</Caption>
           </Row>
           {details.map((detail, index) => (
             <Caption key={index} numberOfLines={3}>

@@ -8,6 +8,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { LowStorageBanner } from '../../components/logbook/LowStorageBanner';
 import { Screen } from '../../components/screen/Screen';
+import { ScreenFooter } from '../../components/screen/ScreenBody';
 import { useTools } from '../../components/tools/use-tools';
 import { formatCount } from '../../format/plural';
 import { useAction } from '../../hooks/use-action';
@@ -22,6 +23,7 @@ import { ListRow } from '../../ui/controls/ListRow';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { InputBox } from '../../ui/fields/InputBox';
 import { Column, Row } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { SPACING_DP } from '../../ui/theme/tokens';
 import { EntryList } from './EntryList';
 import { useVoyageList } from './use-voyage';
@@ -80,6 +82,7 @@ function LogbookSummary({
 export function LogbookScreen(): ReactNode {
   const { entryEditor, logbook } = useServices();
   const navigation = useAppNavigation();
+  const { isWide } = useWindowLayout();
   const { requirePremium } = useTools();
   const { runAction, isRunning, errorMessage } = useAction();
   const [searchText, setSearchText] = useState('');
@@ -141,6 +144,7 @@ export function LogbookScreen(): ReactNode {
       )}
     </Row>
   );
+  const footerProps = { errorMessage, footer: entryCount !== undefined && footer };
   return (
     <Screen
       title="Logbook"
@@ -157,8 +161,7 @@ export function LogbookScreen(): ReactNode {
         ) : null
       }
       hasOwnScrolling={!isEmpty && !hasFailed}
-      errorMessage={errorMessage}
-      footer={entryCount !== undefined && footer}
+      {...(isWide && entryCount ? {} : footerProps)}
     >
       {hasFailed && <LoadFailureBanner />}
       {isEmpty && (
@@ -168,7 +171,14 @@ export function LogbookScreen(): ReactNode {
         />
       )}
       {isEmpty && header}
-      {entryCount && allVoyages ? <EntryList voyageId={voyageId} searchText={searchText} header={header} /> : null}
+      {entryCount && allVoyages ? (
+        <EntryList
+          voyageId={voyageId}
+          searchText={searchText}
+          header={header}
+          detailFooter={<ScreenFooter {...footerProps} />}
+        />
+      ) : null}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, type ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { joinDetails } from '../../format/details';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import type { Run } from '../../services/voyages/odometer';
 import { computeTrackPlot } from '../../services/voyages/track-plot';
@@ -76,12 +77,12 @@ interface VoyageCardProps {
 export function VoyageCard({ title, caption, voyage, season }: VoyageCardProps): ReactNode {
   const navigation = useAppNavigation();
   const run = voyage ?? season;
-  const figures = listRunReadings(run, useUnits()).map(({ label, quantity }) => `${label} ${quantity.spokenText}`);
+  const figures = listRunReadings(run, useUnits()).map(({ label, quantity }) => `${label} ${quantity.text}`);
   const openVoyages = (): void => navigation.navigate('Voyages');
   return (
     <Card isInstrument style={{ gap: 0, paddingTop: 0, paddingBottom: SPACING_DP.sm }}>
       <Touchable
-        label={`Voyages, showing ${title}`}
+        label={`Voyages, showing ${joinDetails(title, caption)}`}
         style={{ justifyContent: 'center', paddingTop: SPACING_DP.sm }}
         onPress={openVoyages}
       >

@@ -3,12 +3,12 @@ import Route from 'lucide-react-native/icons/route';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import type { ReactNode } from 'react';
 import { LocationPrompt } from '../../components/LocationPrompt';
+import { StatusChipButton } from '../../components/screen/StatusChips';
 import { useCurrentFix } from '../../hooks/use-current-fix';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
 import type { Voyage } from '../../services/voyages/voyage-service';
-import { ChipButton } from '../../ui/controls/Chip';
 import { SwitchRow } from '../../ui/controls/ListRow';
 import { Banner } from '../../ui/feedback/Banner';
 import { Column } from '../../ui/layout/Stack';
@@ -31,7 +31,7 @@ function OpenVoyageChip({ voyage }: { voyage: Voyage }): ReactNode {
   const distanceText = useUnits().formatDistance(voyage.distanceNm).text;
   const text = fault ? { 'no-fix': 'no GPS fix', 'foreground-only': 'screen on only' }[fault] : distanceText;
   return (
-    <ChipButton
+    <StatusChipButton
       icon={Sailboat}
       tone={fault ? 'warning' : 'accent'}
       text={`Voyage · ${text}`}

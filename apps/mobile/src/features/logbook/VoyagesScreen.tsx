@@ -5,6 +5,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
+import { joinDetails } from '../../format/details';
 import { formatCount } from '../../format/plural';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
@@ -57,7 +58,7 @@ export function VoyagesScreen(): ReactNode {
       <ListRow
         icon={Sailboat}
         title={item.title}
-        detail={details.filter(Boolean).join(' · ')}
+        detail={joinDetails(...details)}
         onPress={() => showEntries(item.id)}
       />
     );

@@ -11,13 +11,18 @@ import { Banner } from '../../ui/feedback/Banner';
 import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { Card } from '../../ui/layout/Card';
 import { Row } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Readout } from '../../ui/text/Readout';
 import { Caption, Text } from '../../ui/text/Text';
+import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
+import { useTheme } from '../../ui/theme/theme';
 import { SPACING_DP } from '../../ui/theme/tokens';
 import { useUnits } from '../../ui/units';
 import type { MobGuidance } from './use-mob-guidance';
 
 const ANNOUNCEMENT_INTERVAL_MS = 10 * SECOND_MS;
+/** At a font scale of 1. A line never breaks inside a coordinate. */
+const POSITION_CARD_WIDTH_DP = { oneLine: 335, twoLines: 185 } as const;
 
 function describeFixOffset({ position }: MobMark): string | null {
   if (!position) return 'No position yet. The time is saved, and the first fix will be added.';
@@ -29,13 +34,17 @@ function describeFixOffset({ position }: MobMark): string | null {
 
 function MarkCard({ mark }: { mark: MobMark }): ReactNode {
   const offsetText = describeFixOffset(mark);
+  const { contentWidthDp } = useWindowLayout();
+  const requiredWidthDp = POSITION_CARD_WIDTH_DP[useTheme().fontScale > 1 ? 'twoLines' : 'oneLine'];
   return (
     <Card accessible style={{ gap: 0, paddingVertical: SPACING_DP.md }}>
       <Caption>{`For the radio · marked ${formatClockTimeWithSeconds(mark.markedAt.timeMs, 'UTC')} UTC`}</Caption>
       {mark.position && (
-        <Text size="title" weight="bold">
-          {formatPosition(mark.position, 'ddm')}
-        </Text>
+        <FontScaleLimit maximum={contentWidthDp / requiredWidthDp}>
+          <Text size="title" weight="bold">
+            {formatPosition(mark.position, 'ddm')}
+          </Text>
+        </FontScaleLimit>
       )}
       {offsetText ? (
         <Caption weight="bold" color="warning">

@@ -73,11 +73,16 @@ function OpenEventScreen({ event }: { event: MobEvent }): ReactNode {
   );
   return (
     <ScreenFrame
-      header={<Header title={TITLE} subtitle={subtitle} headerAction={elapsedTime} />}
-      hasStatusChips={false}
+      header={<Header title={TITLE} subtitle={subtitle} headerAction={elapsedTime} hasStatusChips={false} />}
       showsRingingAlarms
     >
-      {isWide ? <SidePanelLayout panel={body}>{compass}</SidePanelLayout> : body}
+      {isWide ? (
+        <SidePanelLayout panel={body}>
+          <View style={{ flex: 1, paddingBottom: SPACING_DP.sm }}>{compass}</View>
+        </SidePanelLayout>
+      ) : (
+        body
+      )}
     </ScreenFrame>
   );
 }

@@ -1,17 +1,17 @@
 import { formatStopwatch } from '@skipper/geo';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
+import { StatusChipButton } from '../../components/screen/StatusChips';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
 import type { MobEvent } from '../../services/mob/mob-state';
-import { ChipButton } from '../../ui/controls/Chip';
 import { useUnits } from '../../ui/units';
 import { useMobGuidance } from './use-mob-guidance';
 
 function OpenEventChip({ event, onPress }: { event: MobEvent; onPress: () => void }): ReactNode {
   const { distanceM, elapsedMs } = useMobGuidance(event);
   const text = `Man overboard · ${useUnits().formatRange(distanceM).text} · ${formatStopwatch(elapsedMs)}`;
-  return <ChipButton icon={LifeBuoy} tone="alarm" text={text} onPress={onPress} />;
+  return <StatusChipButton icon={LifeBuoy} tone="alarm" text={text} onPress={onPress} />;
 }
 
 export function MobStatusChip({ onPress }: { onPress: () => void }): ReactNode {

@@ -18,11 +18,12 @@ function AdviceCountTile({ tool }: TileProps): ReactNode {
   const { outlook } = useOutlook(source, { includesWind });
   const advice = listAdvice(outlook, createOutlookFormatter(useUnits(), outlook.range.startMs, useTimeZone()));
   const [firstAdvice] = advice;
+  const countText = `${advice.length}${includesWind ? '' : '+'}`;
   return (
     <ToolTile
       tool={tool}
-      summary={firstAdvice?.title}
-      badge={firstAdvice && `${advice.length}${includesWind ? '' : '+'}`}
+      summary={firstAdvice && `Warnings tonight: ${countText}, ${firstAdvice.title}`}
+      badge={firstAdvice && countText}
       badgeColor={firstAdvice?.kind === 'aground' ? 'alarm' : 'warning'}
     />
   );

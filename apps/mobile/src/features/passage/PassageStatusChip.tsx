@@ -1,9 +1,9 @@
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
+import { StatusChipButton } from '../../components/screen/StatusChips';
 import { useAppNavigation } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
-import { ChipButton } from '../../ui/controls/Chip';
 import { useUnits } from '../../ui/units';
 import { useLivePlan } from './use-live-plan';
 
@@ -12,7 +12,7 @@ function UnderWayChip({ passageId }: { passageId: string }): ReactNode {
   const plan = useLivePlan();
   const distance = useUnits().formatDistance(plan?.distanceNm);
   return (
-    <ChipButton
+    <StatusChipButton
       icon={Route}
       tone={plan?.hasCurrentFix ? 'accent' : 'warning'}
       text={plan?.hasCurrentFix ? `${distance.text} to go` : 'Under way · no fix'}

@@ -3,7 +3,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { NoteRow } from '../../components/planning/NoteRow';
 import { describeStaleWind, formatNearbyTime } from '../../components/planning/planning-text';
-import { joinDetails } from '../../components/tides/tide-text';
+import { joinDetails } from '../../format/details';
 import { useRoundedTimeMs, useTimeZone } from '../../hooks/use-time';
 import type { LegWind } from '../../services/planning/leg-wind';
 import { useUnits } from '../../ui/units';

@@ -1,7 +1,7 @@
 import { computeAngleDifferenceDeg, formatDuration, MINUTE_MS } from '@skipper/geo';
 import { findGateArrival, type GateSchedule } from '@skipper/tides';
 import { formatNearbyTime } from '../../components/planning/planning-text';
-import { formatRangeOffset } from '../../components/tides/tide-text';
+import { formatRangeOffset } from '../../format/date-time';
 
 export interface GateText {
   readonly state: 'open' | 'closed' | 'unknown';

@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen/Screen';
+import { joinDetails } from '../../format/details';
 import { createQuantity, type FormattedQuantity } from '../../format/unit-formatter';
 import { useAction } from '../../hooks/use-action';
 import { usePolling } from '../../hooks/use-polling';
@@ -17,15 +18,19 @@ import { Chip } from '../../ui/controls/Chip';
 import { Banner } from '../../ui/feedback/Banner';
 import { useConfirmation } from '../../ui/feedback/confirmation';
 import { Row } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { AnchorPlot } from '../../ui/map/AnchorPlot';
 import { Readout, ReadoutRow } from '../../ui/text/Readout';
 import { Caption } from '../../ui/text/Text';
+import { useTheme } from '../../ui/theme/theme';
 import { useUnits } from '../../ui/units';
 import { PairForm } from './PairForm';
 import { ReceiverLimits } from './ReceiverLimits';
 import { useRemoteStatus } from './use-remote-status';
 
 const VISIBLE_POLL_INTERVAL_MS = 10 * SECOND_MS;
+/** In a shorter window the plot would push the distance out of view. */
+const MINIMUM_PLOT_FIRST_HEIGHT_DP = 740;
 
 const formatAgeQuantity = (ageMs: number | null): FormattedQuantity =>
   createQuantity(ageMs === null ? null : formatDuration(ageMs), 'ago');
@@ -63,6 +68,9 @@ function RemoteMonitor({ pairing: { code, vesselName } }: { pairing: Pairing }):
   const requestConfirmation = useConfirmation();
   const { runAction, isRunning, errorMessage } = useAction();
   usePolling(remoteReceiver.pollSession, VISIBLE_POLL_INTERVAL_MS);
+  const { isWide, heightDp } = useWindowLayout();
+  const { fontScale } = useTheme();
+  const isPlotFirst = !isWide && heightDp >= MINIMUM_PLOT_FIRST_HEIGHT_DP * fontScale;
   const batteryLevel = session?.batteryLevel ?? null;
   const sendTestAlert = (): void =>
     runAction(() => platform.remoteSessionClient.callEndpoint('sendTestAlert', { params: { code } }));
@@ -72,12 +80,20 @@ function RemoteMonitor({ pairing: { code, vesselName } }: { pairing: Pairing }):
       message: 'This phone gets no more alerts.',
       onConfirm: remoteReceiver.leaveSession,
     });
+  const plot = plotData && (
+    <AnchorPlot
+      data={plotData}
+      label="Plot of the anchor, the alarm circle and the boat"
+      style={{ flexGrow: 1, minHeight: 250 }}
+    />
+  );
 
   return (
     <Screen
       title="Remote Anchor Monitor"
-      subtitle={[vesselName, `code ${code}`].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(vesselName, `code ${code}`)}
       errorMessage={errorMessage}
+      renderSummary={isWide && plot ? () => plot : undefined}
       footer={
         <Button
           variant="primary"
@@ -91,13 +107,7 @@ function RemoteMonitor({ pairing: { code, vesselName } }: { pairing: Pairing }):
     >
       <CauseBanners status={status} />
       <ReceiverLimits canReceivePush={session?.receivers[0]?.canReceivePush ?? true} />
-      {plotData && (
-        <AnchorPlot
-          data={plotData}
-          label="Plot of the anchor, the alarm circle and the boat"
-          style={{ flexGrow: 1, minHeight: 250 }}
-        />
-      )}
+      {isPlotFirst && plot}
       <Row canWrap justify="space-between">
         <Readout
           label={isLive ? 'Distance to anchor' : 'Last known distance'}
@@ -121,6 +131,7 @@ function RemoteMonitor({ pairing: { code, vesselName } }: { pairing: Pairing }):
           },
         ]}
       />
+      {!isPlotFirst && !isWide && plot}
       {session?.lastFix && (
         <Caption
           selectable

@@ -1,10 +1,10 @@
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactNode } from 'react';
 import { AlarmBodyText } from '../../components/AlarmBodyText';
+import { StatusChipButton } from '../../components/screen/StatusChips';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
 import type { Alarm } from '../../services/alarms/alarm-state';
-import { ChipButton } from '../../ui/controls/Chip';
 import { AnchorPlot } from '../../ui/map/AnchorPlot';
 import { Readout } from '../../ui/text/Readout';
 import { useUnits } from '../../ui/units';
@@ -12,7 +12,7 @@ import { useRemoteStatus } from './use-remote-status';
 
 function WatchingChip({ vesselName, onPress }: { vesselName: string; onPress: () => void }): ReactNode {
   const { text, tone } = useRemoteStatus();
-  return <ChipButton icon={RadioTower} tone={tone} text={`${vesselName} · ${text}`} onPress={onPress} />;
+  return <StatusChipButton icon={RadioTower} tone={tone} text={`${vesselName} · ${text}`} onPress={onPress} />;
 }
 
 export function RemoteStatusChip({ onPress }: { onPress: () => void }): ReactNode {
@@ -29,7 +29,7 @@ export function RemoteAlarmDetail({ alarm }: { alarm: Alarm }): ReactNode {
         <Readout label="Distance to anchor" isLabelHidden size="large" align="center" quantity={distance} />
       )}
       <AlarmBodyText alarm={alarm} />
-      {isLive && plotData && <AnchorPlot data={plotData} label={null} style={{ flexGrow: 1, minHeight: 130 }} />}
+      {isLive && plotData && <AnchorPlot data={plotData} label={null} style={{ flexGrow: 1, minHeight: 100 }} />}
     </>
   );
 }

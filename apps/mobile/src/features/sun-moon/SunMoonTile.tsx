@@ -26,7 +26,7 @@ export function SunMoonTile({ tool }: TileProps): ReactNode {
     return { event, moon: computeMoonDay(position, getIsoDate(nowMs, timeZone), timeZone) };
   }, [position, nowMs, timeZone]);
   return (
-    <ToolTile tool={tool} summary={content?.event.text}>
+    <ToolTile tool={tool} summary={content ? `${content.event.text}, ${describeMoon(content.moon)}` : undefined}>
       {content && (
         <Row>
           <Column gap="none" isFlexible>

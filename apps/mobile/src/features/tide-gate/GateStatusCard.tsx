@@ -1,4 +1,4 @@
-import { DAY_MS, formatClockTime, formatDate, formatUtcOffset, formatWeekday, type TimeRange } from '@skipper/geo';
+import { DAY_MS, formatClockTime, formatUtcOffset, formatWeekday, type TimeRange } from '@skipper/geo';
 import { computeClearance, type Gate } from '@skipper/tides';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -6,9 +6,11 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { formatClearance } from '../../components/tides/tide-text';
 import type { SelectedDay } from '../../components/tides/use-selected-day';
+import { formatDayAndMonth } from '../../format/date-time';
 import { createQuantity, type UnitFormatter } from '../../format/unit-formatter';
 import { Card } from '../../ui/layout/Card';
 import { Column, Row } from '../../ui/layout/Stack';
+import { useIsNarrow } from '../../ui/layout/WindowLayout';
 import { Icon } from '../../ui/text/Icon';
 import { Readout } from '../../ui/text/Readout';
 import { Caption } from '../../ui/text/Text';
@@ -34,7 +36,7 @@ function formatChangeDay(changeMs: number, todayRange: TimeRange, timeZone: stri
   if (changeMs < todayRange.endMs) return '';
   return changeMs < todayRange.endMs + 5 * DAY_MS
     ? formatWeekday(changeMs, timeZone)
-    : formatDate(changeMs, timeZone).replace(/^\S+ /, '');
+    : formatDayAndMonth(changeMs, timeZone);
 }
 
 interface GateStatusCardProps {
@@ -53,6 +55,7 @@ export function GateStatusCard({
   timeZone,
 }: GateStatusCardProps): ReactNode {
   const units = useUnits();
+  const isNarrow = useIsNarrow();
   const status = gate && describeGateStatus(findUpcomingSchedule(gate, todayRange.startMs), nowMs, timeZone);
   const { icon, color } = STATE_STYLES[status?.state ?? 'unknown'];
   const changeMs = status?.changeMs ?? null;
@@ -80,7 +83,7 @@ export function GateStatusCard({
           label={status?.state === 'closed' ? 'Opens at' : 'Closes at'}
           isLabelHidden
           size="medium"
-          widthShare={0.58}
+          widthShare={isNarrow ? 0.48 : 0.58}
           quantity={time}
         />
         <Column gap="none" isFlexible>

@@ -11,5 +11,11 @@ export function TideGateTile({ tool }: TileProps): ReactNode {
   const { value: gates } = useLiveQuery(useServices().tideGates.cachedGatesQuery);
   const nowMs = useRoundedTimeMs(MINUTE_MS);
   const content = useMemo(() => gates && summarizeGates(gates, nowMs), [gates, nowMs]);
-  return <ToolTile tool={tool} {...content} />;
+  return (
+    <ToolTile
+      tool={tool}
+      badge={content?.badge}
+      summary={content ? `${content.badge}, ${content.summary}` : undefined}
+    />
+  );
 }

@@ -2,10 +2,11 @@ import { DAY_MS, formatUtcOffset, HOUR_MS, MINUTE_MS } from '@skipper/geo';
 import type { TideSource } from '@skipper/tides';
 import { useMemo, type ReactNode } from 'react';
 import { useTidePoints } from '../../components/tides/curve-points';
-import { EXTREME_NAMES, formatPredictedTime, joinDetails } from '../../components/tides/tide-text';
+import { EXTREME_NAMES, formatPredictedTime } from '../../components/tides/tide-text';
 import { useCachedTideSource } from '../../components/tides/use-tide-source';
 import type { TileProps } from '../../components/tools/tool-descriptor';
 import { ToolTile } from '../../components/tools/ToolTile';
+import { joinDetails } from '../../format/details';
 import { createQuantity } from '../../format/unit-formatter';
 import { useRoundedTimeMs, useTimeZone } from '../../hooks/use-time';
 import { Sparkline } from '../../ui/charts/Sparkline';
@@ -26,13 +27,15 @@ function NextExtremeTile({ tool, source }: TileProps & { source: TideSource }): 
   const time = createQuantity(formatPredictedTime(extreme.timestampMs, source.timeZone));
   const height = units.formatLength(extreme.heightM);
   const extremeName = EXTREME_NAMES[extreme.type];
+  const heightText = joinDetails(foreignZoneText, `${extremeName} ${height.text}`);
   return (
     <ToolTile
       tool={tool}
-      summary={`${extremeName} water ${time.text} ${zoneText}, ${height.spokenText}, ${source.name}`}
+      summary={`${time.text}, ${heightText}, ${source.name}`}
+      spokenValue={`${extremeName} water, ${height.spokenText}`}
     >
       <Readout label={`${extremeName} water`} isLabelHidden quantity={time} />
-      <Caption>{joinDetails(foreignZoneText, `${extremeName} ${height.text}`)}</Caption>
+      <Caption>{heightText}</Caption>
       <Caption numberOfLines={1}>{source.name}</Caption>
       <Sparkline label={null} {...range} heightDp={32} dotMs={nowMs} series={[{ points }]} />
     </ToolTile>

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen/Screen';
+import { joinDetails } from '../../format/details';
 import type { UnitFormatter } from '../../format/unit-formatter';
 import { useAction } from '../../hooks/use-action';
 import { useAppNavigation } from '../../hooks/use-navigation';
@@ -15,12 +16,17 @@ import { ListRow } from '../../ui/controls/ListRow';
 import { ErrorBanner } from '../../ui/feedback/Banner';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { Row } from '../../ui/layout/Stack';
+import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { useUnits } from '../../ui/units';
 
+const ACTIVE_CHIP = (
+  <FontScaleLimit maximum={1.15}>
+    <Chip tone="ok" icon={Check} text="Active" />
+  </FontScaleLimit>
+);
+
 function describeVessel({ lengthM, draftM }: Vessel, { formatDimension }: UnitFormatter): string {
-  return [lengthM && formatDimension(lengthM), draftM && `draft ${formatDimension(draftM)}`]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(lengthM && formatDimension(lengthM), draftM && `draft ${formatDimension(draftM)}`);
 }
 
 export function VesselsScreen(): ReactNode {
@@ -50,8 +56,8 @@ export function VesselsScreen(): ReactNode {
             icon={Sailboat}
             title={vessel.name}
             detail={describeVessel(vessel, units)}
-            accessibilityHint={vessel.isActive ? 'Active vessel' : undefined}
-            accessory={vessel.isActive ? <Chip tone="ok" icon={Check} text="Active" /> : undefined}
+            accessoryText={vessel.isActive ? 'Active' : undefined}
+            accessory={vessel.isActive ? ACTIVE_CHIP : undefined}
             style={{ flex: 1 }}
             onPress={() => navigation.navigate('VesselForm', { vesselId: vessel.id })}
           />

@@ -1,9 +1,9 @@
 import { formatStopwatch } from '@skipper/geo';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
+import { StatusChipButton } from '../../components/screen/StatusChips';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
-import { ChipButton } from '../../ui/controls/Chip';
 
 export function RecorderStatusChip({ onPress }: { onPress: () => void }): ReactNode {
   const { store } = useServices().voiceRecorder;
@@ -11,8 +11,8 @@ export function RecorderStatusChip({ onPress }: { onPress: () => void }): ReactN
   const elapsedText = useStore(store, (state) => formatStopwatch(state.elapsedMs));
   if (phase === 'idle') return null;
   return phase === 'recording' ? (
-    <ChipButton icon={Mic} tone="accent" text={`Recording · ${elapsedText}`} onPress={onPress} />
+    <StatusChipButton icon={Mic} tone="accent" text={`Recording · ${elapsedText}`} onPress={onPress} />
   ) : (
-    <ChipButton icon={Mic} tone="warning" text="Recording not saved" onPress={onPress} />
+    <StatusChipButton icon={Mic} tone="warning" text="Recording not saved" onPress={onPress} />
   );
 }

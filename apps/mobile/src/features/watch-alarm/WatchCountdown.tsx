@@ -3,6 +3,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Circle, G } from 'react-native-svg';
+import { StatusChipButton } from '../../components/screen/StatusChips';
 import type { TileProps } from '../../components/tools/tool-descriptor';
 import { ToolTile } from '../../components/tools/ToolTile';
 import { createQuantity } from '../../format/unit-formatter';
@@ -10,13 +11,13 @@ import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
 import { useNow, useTimeZone } from '../../hooks/use-time';
 import type { Instant } from '../../services/runtime/time';
-import { ChipButton } from '../../ui/controls/Chip';
 import { Drawing } from '../../ui/drawing/Drawing';
 import { formatTransform } from '../../ui/drawing/geometry';
 import { Column } from '../../ui/layout/Stack';
 import { ContentWidth } from '../../ui/layout/WindowLayout';
 import { Readout } from '../../ui/text/Readout';
 import { Text } from '../../ui/text/Text';
+import { FontScaleLimit } from '../../ui/theme/FontScaleLimit';
 import { useTheme } from '../../ui/theme/theme';
 
 const DIAL_SIZE_DP = 288;
@@ -60,9 +61,12 @@ export function WatchCountdown({ intervalMin }: { intervalMin: number }): ReactN
           quantity={createQuantity(formatStopwatch(remainingMs ?? intervalMs))}
         />
       </ContentWidth>
-      <Text weight="strong" align="center" color={deadline ? 'ok' : 'warning'}>
-        {deadline ? `Rings at ${formatClockTime(deadline.timeMs, timeZone)}` : 'Off'}
-      </Text>
+      <FontScaleLimit maximum={1.5}>
+        {' '}
+        <Text weight="strong" align="center" color={deadline ? 'ok' : 'warning'}>
+          {deadline ? `Rings at ${formatClockTime(deadline.timeMs, timeZone)}` : 'Off'}
+        </Text>
+      </FontScaleLimit>
     </Column>
   );
 }
@@ -70,7 +74,7 @@ export function WatchCountdown({ intervalMin }: { intervalMin: number }): ReactN
 function RunningChip({ deadline, onPress }: { deadline: Instant; onPress: () => void }): ReactNode {
   const canNotify = useStore(useServices().permissions.store, (statuses) => statuses.notifications === 'granted');
   const text = `Look-out in ${formatStopwatch(useRemainingMs(deadline) ?? 0)}${canNotify ? '' : ' · notifications blocked'}`;
-  return <ChipButton icon={AlarmClock} tone={canNotify ? 'accent' : 'warning'} text={text} onPress={onPress} />;
+  return <StatusChipButton icon={AlarmClock} tone={canNotify ? 'accent' : 'warning'} text={text} onPress={onPress} />;
 }
 
 export function WatchAlarmStatusChip({ onPress }: { onPress: () => void }): ReactNode {

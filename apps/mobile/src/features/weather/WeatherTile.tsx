@@ -46,7 +46,7 @@ export function WeatherTile({ tool }: TileProps): ReactNode {
   const status = isStale ? `Run ${formatAge(nowMs - forecast.runTimeMs)}` : forecast.modelName;
   const points = series.map(({ timeMs, windSpeedKn }) => ({ timestampMs: timeMs, value: windSpeedKn }));
   return (
-    <ToolTile tool={tool} summary={`${speed.spokenText}, ${description}, ${status}`}>
+    <ToolTile tool={tool} summary={`${speed.text}, ${description}, ${status}`} spokenValue={speed.spokenText}>
       <Readout label="Wind" isLabelHidden quantity={speed} />
       <Caption>{description}</Caption>
       <Caption color={isStale ? 'warning' : 'textSecondary'}>{status}</Caption>

@@ -1,4 +1,5 @@
 import { formatDuration } from '@skipper/geo';
+import { joinDetails } from '../../format/details';
 import type { AlarmDefinition } from '../alarms/alarm-state';
 import { getToolId } from '../alarms/notification-service';
 import type { BaseServices } from '../create-base-services';
@@ -44,7 +45,7 @@ export function startAutomaticEntries(dependencies: BaseServices): void {
       writeEntry({
         type: 'anchor',
         title: 'Anchored',
-        text: details.filter(Boolean).join(' · '),
+        text: joinDetails(...details),
         lat,
         lon,
         occurredAtMs: droppedAtMs,

@@ -1,6 +1,7 @@
 import { isFixAccurate } from '@skipper/anchor';
 import { formatDateWithYear, formatDuration, formatUtcOffset, MINUTE_MS, SECOND_MS, type Position } from '@skipper/geo';
 import { formatDateTime } from '../../format/date-time';
+import { joinDetails } from '../../format/details';
 import { formatBearing, UNKNOWN_VALUE, type FormattedQuantity, type UnitFormatter } from '../../format/unit-formatter';
 import type { LogEntry } from './entry-repository';
 
@@ -42,7 +43,7 @@ export function describeEntryPosition(entry: LogEntry, units: UnitFormatter): st
   const position = getEntryPosition(entry);
   const { accuracyM } = entry;
   const accuracyText = accuracyM !== null && !isFixAccurate({ accuracyM }) && `±${units.formatRange(accuracyM).text}`;
-  return position && [units.formatPosition(position), accuracyText, describeFixAge(entry)].filter(Boolean).join(' · ');
+  return position && joinDetails(units.formatPosition(position), accuracyText, describeFixAge(entry));
 }
 
 /** The readings that entry holds. includesMissing adds those of the phone's own sensors as unknown values. */
@@ -109,5 +110,5 @@ export function describeEntryHistory({ occurredAtMs, createdAtMs, updatedAtMs, t
     createdAtMs - occurredAtMs > MAXIMUM_UNMARKED_DELAY_MS && `Written ${formatDateTime(createdAtMs, timeZone)}`,
     updatedAtMs - createdAtMs > MAXIMUM_UNMARKED_DELAY_MS && `Edited ${formatDateTime(updatedAtMs, timeZone)}`,
   ];
-  return notes.filter(Boolean).join(' · ');
+  return joinDetails(...notes);
 }

@@ -2,6 +2,7 @@ import { formatClockTime, formatStopwatch, METERS_PER_NM, NM_PER_DISTANCE_UNIT }
 import { fromByteArray } from 'base64-js';
 import { tickStep } from 'd3-array';
 import { formatDateTime } from '../../format/date-time';
+import { joinDetails } from '../../format/details';
 import { createQuantity, type UnitFormatter } from '../../format/unit-formatter';
 import {
   describeEntryHistory,
@@ -120,7 +121,7 @@ export function formatVoyageHtml(
   return `<!doctype html><html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 ${formatElement('title', title)}<style>${STYLE_SHEET}</style></head><body>
-<small>SHIP’S LOG</small>${formatElement('h1', title)}${formatElement('b', vesselDetails.filter(Boolean).join(' · '))}${formatElement('p', period)}
+<small>SHIP’S LOG</small>${formatElement('h1', title)}${formatElement('b', joinDetails(...vesselDetails))}${formatElement('p', period)}
 <div class="totals">${totals.map(({ label, quantity }) => `<div>${formatElement('small', label)}${formatElement('b', quantity.text)}</div>`).join('')}</div>
 ${formatTrackSvg(outline, units)}${dayTables.join('')}</body></html>`;
 }

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
+import { useIsNarrow } from '../layout/WindowLayout';
 import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useTheme, type ColorName, type Theme } from '../theme/theme';
@@ -46,6 +47,7 @@ const ButtonView = memo(function ButtonView(props: ButtonProps): ReactNode {
   const { label, text = label, icon, variant = 'secondary', isFlexible, isDisabled, onPress } = props;
   const { size = variant === 'primary' ? 'primary' : 'minimum' } = props;
   const theme = useTheme();
+  const isIconHidden = useIsNarrow() && isFlexible && text !== null && variant !== 'primary';
   const { foreground, background, border } = getButtonColors(theme, variant);
   const style: ViewStyle = {
     flexDirection: 'row',
@@ -66,7 +68,7 @@ const ButtonView = memo(function ButtonView(props: ButtonProps): ReactNode {
   const textSize = ({ minimum: 'body', primary: 'heading', emergency: 'title' } as const)[size];
   return (
     <Touchable label={label} background={background} disabled={isDisabled} onPress={onPress} style={style}>
-      {icon && <Icon icon={icon} color={foreground} />}
+      {icon && !isIconHidden && <Icon icon={icon} color={foreground} />}
       {text !== null && (
         <Text size={textSize} weight={size === 'emergency' ? 'bold' : 'strong'} color={foreground} align="center">
           {text}

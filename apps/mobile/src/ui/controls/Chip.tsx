@@ -4,7 +4,6 @@ import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
 import { TONE_COLORS, useTheme, type Tone } from '../theme/theme';
 import { CORNER_RADIUS_DP, SPACING_DP, STROKE_WIDTH_DP } from '../theme/tokens';
-import { Touchable } from './Touchable';
 
 export interface ChipProps {
   readonly text: string;
@@ -34,11 +33,3 @@ export const Chip = memo(function Chip({ text, icon, tone = 'neutral', isLarge }
     </Row>
   );
 });
-
-export function ChipButton({ onPress, ...props }: ChipProps & { readonly onPress: () => void }): ReactNode {
-  return (
-    <Touchable label={props.text} onPress={onPress} style={{ justifyContent: 'center' }}>
-      <Chip {...props} />
-    </Touchable>
-  );
-}

@@ -3,10 +3,12 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
+import { formatDayAndMonth } from '../../format/date-time';
 import { TextField } from '../fields/TextField';
 import { createDateFormat } from '../fields/time-formats';
 import { useField } from '../fields/use-field';
 import { Column, Row } from '../layout/Stack';
+import { useIsNarrow } from '../layout/WindowLayout';
 import { Button, IconButton } from './Button';
 
 interface DayNavigatorProps {
@@ -41,7 +43,9 @@ export function DayNavigator(props: DayNavigatorProps): ReactNode {
   const { isoDate, todayIsoDate, onChange } = props;
   const [isTyping, setIsTyping] = useState(false);
   const formatDay = isoDate.slice(0, 4) === todayIsoDate.slice(0, 4) ? formatDate : formatDateWithYear;
-  const text = (isoDate === todayIsoDate ? 'Today, ' : '') + formatDay(getDayRange(isoDate, 'UTC').startMs, 'UTC');
+  const formatToday = useIsNarrow() ? formatDayAndMonth : formatDate;
+  const dayMs = getDayRange(isoDate, 'UTC').startMs;
+  const text = isoDate === todayIsoDate ? `Today, ${formatToday(dayMs, 'UTC')}` : formatDay(dayMs, 'UTC');
 
   function handleTypedDate(typedDate: string): void {
     setIsTyping(false);

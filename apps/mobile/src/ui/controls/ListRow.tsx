@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { preventUnitBreaks } from '../../format/details';
 import { Column } from '../layout/Stack';
 import { Icon, type IconComponent } from '../text/Icon';
 import { Caption, Text } from '../text/Text';
@@ -14,7 +15,12 @@ interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   readonly icon?: IconComponent;
   /** Replaces the chevron. */
   readonly accessory?: ReactNode;
+  /** The text that accessory shows, for screen readers. */
+  readonly accessoryText?: string;
 }
+
+/** Above this text size the icon's width goes to the text. */
+const MAXIMUM_ICON_FONT_SCALE = 1.5;
 
 const ROW_STYLE = {
   flexDirection: 'row',
@@ -24,18 +30,19 @@ const ROW_STYLE = {
   paddingVertical: SPACING_DP.md,
 } as const;
 
-export function ListRow({ title, detail, icon, accessory, style, ...props }: ListRowProps): ReactNode {
+export function ListRow({ title, detail, icon, accessory, accessoryText, style, ...props }: ListRowProps): ReactNode {
+  const { fontScale } = useTheme();
   return (
     <Touchable
-      label={detail ? `${title}, ${detail}` : title}
+      label={[title, detail, accessoryText].filter(Boolean).join(', ')}
       background="surface"
       {...props}
       style={[ROW_STYLE, style]}
     >
-      {icon && <Icon icon={icon} color="accent" />}
+      {icon && fontScale <= MAXIMUM_ICON_FONT_SCALE && <Icon icon={icon} color="accent" />}
       <Column gap="none" isFlexible>
         <Text weight="strong">{title}</Text>
-        {detail ? <Caption>{detail}</Caption> : null}
+        {detail ? <Caption>{preventUnitBreaks(detail)}</Caption> : null}
       </Column>
       {accessory === undefined ? <Icon icon={ChevronRight} color="textSecondary" /> : accessory}
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { CompassTicks } from '../drawing/CompassTicks';
 import { Column } from '../layout/Stack';
+import { useWindowLayout } from '../layout/WindowLayout';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/theme';
 
@@ -27,9 +28,11 @@ export function BoatDrawing({ sizeDp }: { sizeDp: number }): ReactNode {
 
 /** The screen's footer holds the action. */
 export function EmptyState({ title, message }: { title: string; message: string }): ReactNode {
+  const { heightDp } = useWindowLayout();
+  const { fontScale } = useTheme();
   return (
     <Column align="center" justify="center" gap="md" style={{ flexGrow: 1 }}>
-      <BoatDrawing sizeDp={220} />
+      <BoatDrawing sizeDp={Math.min(220, (heightDp * 0.29) / fontScale)} />
       <Text size="title" weight="bold" align="center">
         {title}
       </Text>

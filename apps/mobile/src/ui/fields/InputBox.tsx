@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useTypingReport } from '../layout/KeyboardLayout';
 import { Row } from '../layout/Stack';
 import { createTextStyle, Text, type Typography } from '../text/Text';
 import { useTheme } from '../theme/theme';
@@ -27,10 +28,11 @@ export function InputBox({
   const theme = useTheme();
   const { colors } = theme;
   const [isFocused, setIsFocused] = useState(false);
+  useTypingReport(isFocused);
   const borderWidth = isFocused || isInvalid ? STROKE_WIDTH_DP.series : STROKE_WIDTH_DP.threshold;
   const validBorderColor = isFocused ? colors.accent : colors.outline;
   const boxStyle = {
-    paddingHorizontal: SPACING_DP.md - borderWidth,
+    paddingRight: SPACING_DP.md - borderWidth,
     borderRadius: CORNER_RADIUS_DP.control,
     borderWidth,
     borderColor: isInvalid ? colors.alarm : validBorderColor,
@@ -40,9 +42,12 @@ export function InputBox({
     ...createTextStyle(theme, typography ?? {}),
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_TARGET_DP.minimum * (props.multiline ? 2.5 : 1) - 2 * borderWidth,
-    paddingHorizontal: 0,
-    paddingVertical: SPACING_DP.md - borderWidth,
+    minHeight: TOUCH_TARGET_DP.minimum * (props.multiline ? 2.5 : 1),
+    // The input overlaps the border, so that its touch target has the height of the box.
+    marginVertical: -borderWidth,
+    paddingLeft: SPACING_DP.md - borderWidth,
+    paddingRight: 0,
+    paddingVertical: SPACING_DP.md,
     outlineWidth: 0,
     outlineStyle: 'solid',
   } as const;

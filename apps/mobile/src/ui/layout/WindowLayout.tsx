@@ -1,9 +1,11 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import { useTheme } from '../theme/theme';
 import { MAXIMUM_FORM_WIDTH_DP, SPACING_DP } from '../theme/tokens';
 import type { Size } from './use-size';
 
 const MEDIUM_WIDTH_DP = 600;
 const EXPANDED_WIDTH_DP = 840;
+const NARROW_CONTENT_WIDTH_DP = 324;
 
 export interface WindowLayout extends Size {
   /** Landscape, or at least EXPANDED_WIDTH_DP wide: panes sit side by side. */
@@ -28,6 +30,11 @@ export const WindowLayoutContext = createContext(createWindowLayout({ widthDp: 3
 
 export function useWindowLayout(): WindowLayout {
   return useContext(WindowLayoutContext);
+}
+
+/** A 320 dp phone, a side panel or large text: controls give the width of their decorations to their text. */
+export function useIsNarrow(): boolean {
+  return useWindowLayout().contentWidthDp < NARROW_CONTENT_WIDTH_DP * useTheme().fontScale;
 }
 
 export function ContentWidth({ widthDp, children }: { widthDp: number; children: ReactNode }): ReactNode {

@@ -14,7 +14,7 @@ import { useSize, type Size } from '../layout/use-size';
 import { Caption } from '../text/Text';
 import { FontScaleLimit } from '../theme/FontScaleLimit';
 import { useTheme } from '../theme/theme';
-import { CORNER_RADIUS_DP, SPACING_DP } from '../theme/tokens';
+import { CORNER_RADIUS_DP, SPACING_DP, TOUCH_TARGET_DP } from '../theme/tokens';
 import { CoastlineLayer } from './CoastlineLayer';
 import { MapPin, type DraggablePin } from './MapPin';
 import { useCamera } from './use-camera';
@@ -75,6 +75,10 @@ function MapContent({ size, ...props }: MapViewProps & { size: Size }): ReactNod
   const missingMapNote = tileStatus === 'failed' ? 'Map unavailable' : 'No map at this scale';
   const handleTileFailure = (): void => setTileStatus('failed');
   const tileOpacity = theme.name === 'dark' ? 0.35 : 1;
+  const buttonRowCount = Math.floor((size.heightDp - SPACING_DP.md) / (TOUCH_TARGET_DP.minimum + SPACING_DP.xs));
+  const isShort = buttonRowCount < 3;
+  const isSingleRow = buttonRowCount < 2;
+  const centerButton = <IconButton variant="outlined" icon={LocateFixed} label="Centre map" onPress={resetView} />;
 
   return (
     <>
@@ -109,13 +113,12 @@ function MapContent({ size, ...props }: MapViewProps & { size: Size }): ReactNod
           </Caption>
         </FontScaleLimit>
       )}
-      <Column gap="xs" style={[styles.corner, { top: 0, left: 0 }]}>
+      <Column gap="xs" style={[styles.corner, { top: 0, left: 0 }, isShort && { flexDirection: 'row' }]}>
         {controls}
+        {isShort && centerButton}
       </Column>
-      <View style={[styles.corner, { top: 0, right: 0 }]}>
-        <IconButton variant="outlined" icon={LocateFixed} label="Centre map" onPress={resetView} />
-      </View>
-      <Column gap="xs" style={[styles.corner, { bottom: 0, right: 0 }, size.heightDp < 200 && { display: 'none' }]}>
+      <View style={[styles.corner, { top: 0, right: 0 }]}>{!isShort && centerButton}</View>
+      <Column gap="xs" style={[styles.corner, { bottom: 0, right: 0 }, isSingleRow && { flexDirection: 'row' }]}>
         <IconButton variant="outlined" icon={Plus} label="Zoom in" onPress={() => scaleView(2)} />
         <IconButton variant="outlined" icon={Minus} label="Zoom out" onPress={() => scaleView(0.5)} />
       </Column>

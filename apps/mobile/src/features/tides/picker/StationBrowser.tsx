@@ -5,7 +5,7 @@ import { LoadFailureBanner } from '../../../components/LoadFailureBanner';
 import { LocationPrompt } from '../../../components/LocationPrompt';
 import { ScrollingContent } from '../../../components/screen/ScreenBody';
 import { ScreenList } from '../../../components/screen/ScreenList';
-import { joinDetails } from '../../../components/tides/tide-text';
+import { joinDetails } from '../../../format/details';
 import { useAsyncValue } from '../../../hooks/use-async-value';
 import { useServices } from '../../../hooks/use-services';
 import { useStore } from '../../../hooks/use-store';
