@@ -10,7 +10,7 @@ const HEADER_PATTERN = /^.*\btimestampMs\b/im;
 /** Reads CSV with the columns timestampMs, lat, lon and, optionally, accuracyM, cogDeg, sogKn and headingDeg. */
 export function parseRecordedLog(csvText: string): Fix[] {
   const headerIndex = csvText.search(HEADER_PATTERN);
-  const { data: rows } = Papa.parse<Record<string, string>>(csvText.slice(headerIndex), {
+  const { data: rows } = Papa.parse<Record<string, string>>(csvText.slice(headerIndex).replace(/\r\n?/g, '\n'), {
     header: true,
     skipEmptyLines: 'greedy',
     transformHeader: (name) => name.trim().toLowerCase(),

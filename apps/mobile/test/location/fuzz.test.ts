@@ -42,7 +42,7 @@ test('decodeTrack returns valid points for any text that a restore accepts', () 
       } catch {
         return true;
       }
-      return decodeTrack(text).every(({ accuracyM, ...point }) => isValidPoint(point));
+      return decodeTrack(text).every(isValidPoint);
     }),
     { numRuns: 2000 },
   );

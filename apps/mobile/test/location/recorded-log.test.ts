@@ -3,6 +3,7 @@ import { parseRecordedLog } from '../../dev/fakes/recorded-log';
 
 test.each([
   'timestampMs,lat,lon,accuracyM\n1000,50.5,-4.25,\n',
+  'timestampMs,lat,lon\r\n1000,50.5,-4.25\n,,\r\n',
   'Night 1\r\n\r\nTimestampMs;LAT;Lon\r\n1000;50,5;-4,25\r\n;;\r\n',
 ])('parseRecordedLog reads %j', (text) => {
   expect(parseRecordedLog(text)).toMatchObject([

@@ -33,5 +33,9 @@ export const TIDE_GATE_SCHEMA = v.object({
 
 export const TRACK_SCHEMA = v.pipe(
   v.string(),
-  v.check((text) => decodeTrack(text).every((point) => isValidPosition(point) && v.is(TIME_SCHEMA, point.timestampMs))),
+  v.check((text) =>
+    decodeTrack(text).every(
+      (point) => isValidPosition(point) && Number.isFinite(point.accuracyM) && v.is(TIME_SCHEMA, point.timestampMs),
+    ),
+  ),
 );
