@@ -36,7 +36,17 @@ function listUndersizedElements({ minimumTargetDp, minimumFontSize }) {
   ].map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** Runs in the page. A screen's body mounts in several low-priority renders after its header. */
+async function waitForStableContent() {
+  let elementCount;
+  do {
+    elementCount = document.querySelectorAll('*').length;
+    await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })));
+  } while (elementCount !== document.querySelectorAll('*').length);
+}
+
 async function checkScreen(phone, name) {
+  await phone.page.evaluate(waitForStableContent);
   await expect(phone.getButton('MOB')).toBeInViewport();
   const faults = {
     nonRedPixelCount: countNonRedPixels(await phone.page.screenshot()),

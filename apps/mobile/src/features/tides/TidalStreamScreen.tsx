@@ -26,6 +26,7 @@ import { useRouteParams } from '../../hooks/use-navigation';
 import { useNightIntervals } from '../../hooks/use-night-intervals';
 import type { ChartPanel } from '../../ui/charts/chart-types';
 import { TimeChart } from '../../ui/charts/TimeChart';
+import { Skeleton } from '../../ui/feedback/Skeleton';
 import { Section } from '../../ui/layout/Section';
 import { Column } from '../../ui/layout/Stack';
 import { Caption } from '../../ui/text/Text';
@@ -152,6 +153,6 @@ export function TidalStreamScreen(): ReactNode {
   return station ? (
     <StreamDay station={station} />
   ) : (
-    <Screen title="Tidal stream">{!isLoading && <LoadFailureBanner />}</Screen>
+    <Screen title="Tidal stream">{isLoading ? <Skeleton /> : <LoadFailureBanner />}</Screen>
   );
 }

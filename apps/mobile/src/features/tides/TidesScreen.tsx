@@ -15,6 +15,7 @@ import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
 import { IconButton } from '../../ui/controls/Button';
 import { Banner } from '../../ui/feedback/Banner';
+import { Skeleton } from '../../ui/feedback/Skeleton';
 import { Section } from '../../ui/layout/Section';
 import { Column } from '../../ui/layout/Stack';
 import { useUnits } from '../../ui/units';
@@ -93,7 +94,7 @@ function TideDay({ source }: { source: TideSource }): ReactNode {
 export function TidesScreen(): ReactNode {
   const { source, isLoading, hasFailed } = useTideSource(useStore(useServices().tideSources.selection));
   if (source) return <TideDay key={source.reference.id} source={source} />;
-  if (isLoading || hasFailed) return <Screen title="Tides">{hasFailed && <LoadFailureBanner />}</Screen>;
+  if (isLoading || hasFailed) return <Screen title="Tides">{hasFailed ? <LoadFailureBanner /> : <Skeleton />}</Screen>;
   return (
     <SourcePicker title="Tides" subtitle="Choose a station">
       <SavedGatesRow />

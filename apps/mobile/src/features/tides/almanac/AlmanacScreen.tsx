@@ -18,6 +18,7 @@ import type { SavedAlmanac } from '../../../services/tides/almanac-repository';
 import { Button, IconButton } from '../../../ui/controls/Button';
 import { SwitchRow } from '../../../ui/controls/ListRow';
 import { useConfirmation } from '../../../ui/feedback/confirmation';
+import { Skeleton } from '../../../ui/feedback/Skeleton';
 import { NAME_FORMAT } from '../../../ui/fields/text-formats';
 import { TextField } from '../../../ui/fields/TextField';
 import { readFieldValues, useField } from '../../../ui/fields/use-field';
@@ -162,6 +163,7 @@ export function AlmanacScreen(): ReactNode {
     [tideAlmanacs, almanacId],
   );
   const { value: almanac, isLoading, hasFailed } = useAsyncValue(loadAlmanac);
-  if (isLoading || hasFailed) return <Screen title="From the almanac">{hasFailed && <LoadFailureBanner />}</Screen>;
+  if (isLoading || hasFailed)
+    return <Screen title="From the almanac">{hasFailed ? <LoadFailureBanner /> : <Skeleton />}</Screen>;
   return <AlmanacForm almanac={almanac} requestId={requestId} />;
 }

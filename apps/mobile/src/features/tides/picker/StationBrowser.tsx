@@ -10,6 +10,7 @@ import { useAsyncValue } from '../../../hooks/use-async-value';
 import { useServices } from '../../../hooks/use-services';
 import { useStore } from '../../../hooks/use-store';
 import { Banner } from '../../../ui/feedback/Banner';
+import { Skeleton } from '../../../ui/feedback/Skeleton';
 import { Column } from '../../../ui/layout/Stack';
 import { Caption } from '../../../ui/text/Text';
 import { SPACING_DP } from '../../../ui/theme/tokens';
@@ -57,7 +58,7 @@ export function StationBrowser({
       .concat(sortedStations.filter(({ id }) => !favoriteIds.has(id)));
   }, [sortedStations, initialFavoriteIds]);
   const matches = useMemo(() => searchStations(rankedStations, query), [rankedStations, query]);
-  if (!stations) return <ScrollingContent>{hasFailed && <LoadFailureBanner />}</ScrollingContent>;
+  if (!stations) return <ScrollingContent>{hasFailed ? <LoadFailureBanner /> : <Skeleton />}</ScrollingContent>;
   const hasQuery = matches !== rankedStations;
   const [nearestStation] = sortedStations;
   if (isMapShown && matches.length > 0) {
