@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useIsPremium } from '../../hooks/use-premium';
 import { Touchable } from '../../ui/controls/Touchable';
@@ -5,7 +6,7 @@ import { Row } from '../../ui/layout/Stack';
 import { ContentWidth, useWindowLayout } from '../../ui/layout/WindowLayout';
 import { Icon } from '../../ui/text/Icon';
 import { Caption, Text } from '../../ui/text/Text';
-import { useTheme, type ColorName } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/theme';
 import { CORNER_RADIUS_DP, SPACING_DP } from '../../ui/theme/tokens';
 import type { TileProps } from './tool-descriptor';
 import { useTools } from './use-tools';
@@ -26,7 +27,8 @@ function computeMinimumWidthDp(
 interface ToolTileProps extends TileProps {
   /** A short live value beside the icon. */
   readonly badge?: string;
-  readonly badgeColor?: ColorName;
+  /** Adds a warning icon, since the night theme has one colour. */
+  readonly badgeColor?: 'warning' | 'alarm';
   /** Larger live content, under the title. */
   readonly children?: ReactNode;
   /** Follows the title in the label, instead of badge. It contains the visible text in order, for voice control. */
@@ -38,7 +40,7 @@ interface ToolTileProps extends TileProps {
 export function ToolTile({ tool, ...liveProps }: ToolTileProps): ReactNode {
   const isLocked = !useIsPremium() && tool.isPremium;
   const content: typeof liveProps = isLocked ? { badge: 'Premium' } : liveProps;
-  const { badge, badgeColor = 'textSecondary', children, summary = badge, spokenValue } = content;
+  const { badge, badgeColor, children, summary = badge, spokenValue } = content;
   const { openTool } = useTools();
   const { fontScale } = useTheme();
   const { contentWidthDp } = useWindowLayout();
@@ -72,9 +74,16 @@ export function ToolTile({ tool, ...liveProps }: ToolTileProps): ReactNode {
         <Icon icon={tool.icon} size={children ? 'inline' : 'control'} color="accent" />
         {children ? title : null}
         {badge ? (
-          <Caption color={badgeColor} align="right" style={{ flexGrow: 1 }}>
-            {badge}
-          </Caption>
+          <Row
+            isFlexible
+            justify="flex-end"
+            style={{ gap: 2, marginLeft: -SPACING_DP.xs, marginRight: badgeColor ? -6 : 0 }}
+          >
+            {badgeColor && <Icon icon={TriangleAlert} size="inline" color={badgeColor} />}
+            <Caption color={badgeColor ?? 'textSecondary'} align="right">
+              {badge}
+            </Caption>
+          </Row>
         ) : null}
       </Row>
       {children ? <ContentWidth widthDp={minimumWidthDp - SPACING_DP.md}>{children}</ContentWidth> : null}

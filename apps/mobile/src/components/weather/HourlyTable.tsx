@@ -61,7 +61,8 @@ export const HourlyTable = memo(function HourlyTable(props: {
       return { ...column, ...(typeof value === 'number' ? column.formatValue(value) : createQuantity(null)) };
     });
     const label = [time, ...cells.map(({ title, spokenText }) => `${title.toLowerCase()} ${spokenText}`)].join(', ');
-    const backgroundColor = getWindColor(theme, conditions.windSpeedKn);
+    // Red text on the night wind scale has a contrast ratio under 4.5.
+    const backgroundColor = theme.isNight ? undefined : getWindColor(theme, conditions.windSpeedKn);
     const coloredStyle = {
       backgroundColor,
       paddingVertical: 3,

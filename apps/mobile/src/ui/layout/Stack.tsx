@@ -16,9 +16,11 @@ export function Column({ gap = 'sm', align, justify, isFlexible, style, ...props
 }
 
 export function Row({ canWrap, style, ...props }: StackProps & { readonly canWrap?: boolean }): ReactNode {
-  return (
-    <Column align="center" {...props} style={[styles.row, canWrap && styles.wrapping, style]} />
-  );
+  return <Column align="center" {...props} style={[styles.row, canWrap && styles.wrapping, style]} />;
 }
 
-const styles = StyleSheet.create({ flexible: { flex: 1 }, row: { flexDirection: 'row' }, wrapping: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+});
