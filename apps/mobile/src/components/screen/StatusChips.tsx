@@ -23,12 +23,18 @@ interface RunningMonitor {
 /** Registers the enclosing tool's monitor, and returns the function that unregisters it. */
 const RegisterMonitorContext = createContext<((isDegraded: boolean) => () => void) | null>(null);
 
-export function StatusChipButton({ onPress, ...props }: ChipProps & { readonly onPress: () => void }): ReactNode {
+interface StatusChipButtonProps extends ChipProps {
+  /** text, unless set. */
+  readonly label?: string;
+  readonly onPress: () => void;
+}
+
+export function StatusChipButton({ label, onPress, ...props }: StatusChipButtonProps): ReactNode {
   const registerMonitor = useContext(RegisterMonitorContext);
   const isDegraded = props.tone === 'warning' || props.tone === 'alarm';
   useEffect(() => registerMonitor?.(isDegraded), [isDegraded, registerMonitor]);
   return (
-    <Touchable label={props.text} onPress={onPress} style={{ justifyContent: 'center', maxWidth: '100%' }}>
+    <Touchable label={label ?? props.text} onPress={onPress} style={{ justifyContent: 'center', maxWidth: '100%' }}>
       <Chip {...props} />
     </Touchable>
   );

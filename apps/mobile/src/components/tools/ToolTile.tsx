@@ -47,7 +47,7 @@ export function ToolTile({ tool, ...liveProps }: ToolTileProps): ReactNode {
   const { columnCount = 3, shortTitle = tool.title } = tool.tile ?? {};
   const minimumWidthDp = computeMinimumWidthDp(columnCount, fontScale, contentWidthDp);
   const title = (
-    <Text size="caption" weight="strong">
+    <Text size="caption" weight="strong" style={!children && { marginRight: -SPACING_DP.sm }}>
       {shortTitle}
     </Text>
   );

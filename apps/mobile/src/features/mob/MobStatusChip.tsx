@@ -10,8 +10,16 @@ import { useMobGuidance } from './use-mob-guidance';
 
 function OpenEventChip({ event, onPress }: { event: MobEvent; onPress: () => void }): ReactNode {
   const { distanceM, elapsedMs } = useMobGuidance(event);
-  const text = `Man overboard · ${useUnits().formatRange(distanceM).text} · ${formatStopwatch(elapsedMs)}`;
-  return <StatusChipButton icon={LifeBuoy} tone="alarm" text={text} onPress={onPress} />;
+  const details = `${useUnits().formatRange(distanceM).text} · ${formatStopwatch(elapsedMs)}`;
+  return (
+    <StatusChipButton
+      icon={LifeBuoy}
+      tone="alarm"
+      label={`Man overboard · ${details}`}
+      text={`Overboard · ${details}`}
+      onPress={onPress}
+    />
+  );
 }
 
 export function MobStatusChip({ onPress }: { onPress: () => void }): ReactNode {

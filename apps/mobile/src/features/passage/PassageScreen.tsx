@@ -23,6 +23,7 @@ import { DateTimeField } from '../../ui/fields/DateTimeField';
 import { NumberField } from '../../ui/fields/NumberField';
 import { TextField } from '../../ui/fields/TextField';
 import { Column, Row } from '../../ui/layout/Stack';
+import { useWindowLayout } from '../../ui/layout/WindowLayout';
 import { SPACING_DP } from '../../ui/theme/tokens';
 import { useUnits } from '../../ui/units';
 import { GateNote } from './GateNote';
@@ -58,6 +59,7 @@ function LegStepper({ previous, next }: { previous?: Waypoint; next?: Waypoint }
 function PassageEditor({ passage }: { passage: Passage }): ReactNode {
   const { id: passageId, waypoints } = passage;
   const { passageMonitor, tideGates } = useServices();
+  const { isWide } = useWindowLayout();
   const { requirePremium } = useTools();
   const { value: savedGates, hasFailed: haveGatesFailed } = useLiveQuery(tideGates.gatesQuery);
   const navigation = useAppNavigation();
@@ -83,6 +85,7 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
     navigation.navigate('DepartureWindow', { passageId });
   }
 
+  const map = waypoints.length > 0 && <PassageMap waypoints={waypoints} />;
   const header = (
     <Column gap="md" style={{ paddingBottom: SPACING_DP.md }}>
       {haveGatesFailed && <LoadFailureBanner />}
@@ -107,7 +110,7 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
           )}
         </>
       )}
-      {waypoints.length > 0 && <PassageMap waypoints={waypoints} />}
+      {!isWide && map}
     </Column>
   );
   const listFooter = (
@@ -124,7 +127,12 @@ function PassageEditor({ passage }: { passage: Passage }): ReactNode {
       headerAction={<NightThemeButton />}
       errorMessage={errorMessage}
       hasOwnScrolling
-      renderSummary={() => (isUnderWay ? <LiveSummary plan={livePlan} /> : <PlannedSummary plan={plannedPlan} />)}
+      renderSummary={() => (
+        <>
+          {isUnderWay ? <LiveSummary plan={livePlan} /> : <PlannedSummary plan={plannedPlan} />}
+          {isWide && map}
+        </>
+      )}
       footer={
         <>
           <Button
