@@ -37,7 +37,7 @@ function HomeHeader({ hasMobButton }: { hasMobButton: boolean }): ReactNode {
     <HeaderRow hasMobButton={hasMobButton} hasStatusChips actions={actions}>
       <Touchable
         label={`Vessels, ${vesselName}`}
-        style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING_DP.xs, paddingLeft: marginDp }}
+        style={{ flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING_DP.xs, paddingLeft: marginDp }}
         onPress={() => navigation.navigate('Vessels')}
       >
         <Text size="title" weight="bold" numberOfLines={1}>

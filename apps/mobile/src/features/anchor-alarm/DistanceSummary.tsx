@@ -41,7 +41,6 @@ export function DistanceSummary({ status, distanceM, radiusM, size }: DistanceSu
 
   return (
     <FontScaleLimit maximum={MAXIMUM_FONT_SCALE}>
-      {' '}
       <Row canWrap justify="space-between" style={{ rowGap: 0 }}>
         <Readout
           label="Distance to anchor"

@@ -62,7 +62,6 @@ export function WatchCountdown({ intervalMin }: { intervalMin: number }): ReactN
         />
       </ContentWidth>
       <FontScaleLimit maximum={1.5}>
-        {' '}
         <Text weight="strong" align="center" color={deadline ? 'ok' : 'warning'}>
           {deadline ? `Rings at ${formatClockTime(deadline.timeMs, timeZone)}` : 'Off'}
         </Text>

@@ -31,7 +31,6 @@ export function TextField<Value>({
         <FieldLabel label={label} hint={hint} />
       </View>
       <FontScaleLimit maximum={maximumInputScale}>
-        {' '}
         <InputBox
           {...props}
           label={label}
@@ -46,7 +45,7 @@ export function TextField<Value>({
             onBlur?.();
           }}
         />
-      </FontScaleLimit>{' '}
+      </FontScaleLimit>
       <FieldError message={field.errorMessage} />
     </Column>
   );

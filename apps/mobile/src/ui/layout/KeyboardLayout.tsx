@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSize } from './use-size';
 import { useWindowLayout } from './WindowLayout';
 
@@ -14,12 +14,18 @@ export function KeyboardLayout({ children }: { children: ReactNode }): ReactNode
   const minimumHeightDp = MINIMUM_FULL_HEIGHT_DP[useWindowLayout().isWide ? 'wide' : 'narrow'];
   const [isTyping, setIsTyping] = useState(false);
   const [size, handleLayout] = useSize();
-  const isShort = size !== null && size.heightDp < minimumHeightDp;
+  const isSpaceLimited = isTyping && size !== null && size.heightDp < minimumHeightDp;
+  // Android's Back closes the keyboard without a blur, which in a split screen would leave the footer hidden.
+  useEffect(() => {
+    if (!isSpaceLimited) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, [isSpaceLimited]);
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View style={{ flex: 1 }} onLayout={handleLayout}>
         <SetIsTypingContext value={setIsTyping}>
-          <IsSpaceLimitedContext value={isTyping && isShort}>{children}</IsSpaceLimitedContext>
+          <IsSpaceLimitedContext value={isSpaceLimited}>{children}</IsSpaceLimitedContext>
         </SetIsTypingContext>
       </View>
     </KeyboardAvoidingView>
