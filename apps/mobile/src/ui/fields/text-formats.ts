@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { UnitFormatter } from '../../format/unit-formatter';
 import type { FieldFormat } from './use-field';
 
-export function createTextFormat(maximumLength: number): FieldFormat<string> {
+function createTextFormat(maximumLength: number): FieldFormat<string> {
   const schema = v.pipe(v.string(), v.trim(), v.maxLength(maximumLength, `Use at most ${maximumLength} characters.`));
   return { parseInput: ({ text }) => v.parse(schema, text), formatValue: (text) => ({ text }) };
 }
