@@ -149,6 +149,16 @@ test('the anchor pin can be dragged', async ({ openPhone }) => {
   await expect(phone.getReadout('Anchor bears, 090 degrees true')).toBeVisible();
 });
 
+test('an anchor placed on 005°M with 15° W variation bears 350°T', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.simulator.emitFix({ lat: 44.4, lon: -68.2, accuracyM: 5 });
+  await phone.tapButtons('Anchor Alarm');
+  await phone.getRadio('Magnetic').click();
+  await phone.fillFields({ Bearing: '005', Distance: '30' });
+  await phone.tapButtons('Place anchor by bearing', 'Arm');
+  await expect(phone.getReadout('Anchor bears, 350 degrees true')).toBeVisible();
+});
+
 test('a circle across the date line holds', async ({ openPhone }) => {
   const phone = await openPhone();
   await armAlarm(phone, { lat: -16.8, lon: 179 + 59.99 / 60 });

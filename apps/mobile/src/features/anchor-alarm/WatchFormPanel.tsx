@@ -5,6 +5,7 @@ import { ReadinessIssues } from '../../components/ReadinessIssues';
 import { useServices } from '../../hooks/use-services';
 import { useStore } from '../../hooks/use-store';
 import { Button } from '../../ui/controls/Button';
+import { Choice } from '../../ui/controls/Choice';
 import { NumberField } from '../../ui/fields/NumberField';
 import { PositionField, TextField } from '../../ui/fields/TextField';
 import { Section } from '../../ui/layout/Section';
@@ -15,6 +16,11 @@ import { RadiusSuggestions } from './RadiusSuggestions';
 import { SoundTest } from './SoundTest';
 import type { AnchorStatus } from './use-anchor-status';
 import type { WatchForm } from './use-watch-form';
+
+const BEARING_REFERENCE_OPTIONS = [
+  { value: 'true', label: 'True' },
+  { value: 'magnetic', label: 'Magnetic' },
+] as const;
 
 interface WatchFormPanelProps {
   readonly status: AnchorStatus;
@@ -43,6 +49,13 @@ export function WatchFormPanel({ status, form, onApplyOffset }: WatchFormPanelPr
       <Section title="Anchored a while ago?">
         <Caption>Drag the pin, or say where the anchor lies from the boat.</Caption>
         <NumberField label="Bearing" hint="Boat to anchor" field={offsetFields.bearingDeg} />
+        <Choice
+          label="Kind of north"
+          isLabelHidden
+          options={BEARING_REFERENCE_OPTIONS}
+          value={form.bearingReference}
+          onChange={form.setBearingReference}
+        />
         <NumberField label="Distance" hint="From this phone" field={offsetFields.distanceM} />
         <Button icon={Compass} label="Place anchor by bearing" onPress={onApplyOffset} />
       </Section>

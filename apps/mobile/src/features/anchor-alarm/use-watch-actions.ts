@@ -1,4 +1,4 @@
-import { computeDestination, InputError, type Position } from '@skipper/geo';
+import { computeDestination, InputError, type Fix, type Position } from '@skipper/geo';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../hooks/use-services';
 import { waitForAccurateFix } from '../../services/location/wait-for-fix';
@@ -40,6 +40,12 @@ export function useWatchActions({ watch, isArmed }: AnchorStatus, form: WatchFor
     storeSounding();
   }
 
+  async function convertToTrueDeg(bearingDeg: number, fix: Fix): Promise<number> {
+    if (form.bearingReference === 'true') return bearingDeg;
+    const { computeVariationDeg, convertMagneticToTrueDeg } = await import('@skipper/geo/magnetic');
+    return convertMagneticToTrueDeg(bearingDeg, computeVariationDeg(fix, fix.timestampMs));
+  }
+
   async function saveChanges(): Promise<void> {
     readFieldValues(form.fields);
     storeChanges();
@@ -50,7 +56,8 @@ export function useWatchActions({ watch, isArmed }: AnchorStatus, form: WatchFor
     dropAnchor: async () => setAnchor(await waitForAccurateFix(services)),
     async applyOffset() {
       const { bearingDeg, distanceM } = readFieldValues(form.offsetFields);
-      setAnchor(computeDestination(await waitForAccurateFix(services), bearingDeg ?? 0, distanceM ?? 0));
+      const fix = await waitForAccurateFix(services);
+      setAnchor(computeDestination(fix, await convertToTrueDeg(bearingDeg ?? 0, fix), distanceM ?? 0));
     },
     async armWatch() {
       await saveChanges();

@@ -1,5 +1,5 @@
 import { computeBaseRadiusM, computeSuggestedRadiusM, MAXIMUM_RADIUS_M, MINIMUM_RADIUS_M } from '@skipper/anchor';
-import type { Position } from '@skipper/geo';
+import type { BearingReference, Position } from '@skipper/geo';
 import { useState } from 'react';
 import { createBoatFormat } from '../../components/fields/boat-formats';
 import { useSounding } from '../../components/planning/use-sounding';
@@ -11,7 +11,7 @@ import { useStore } from '../../hooks/use-store';
 import type { WatchChanges } from '../../services/anchor/anchor-monitor';
 import type { AnchorWatch } from '../../services/anchor/anchor-repository';
 import type { Sounding } from '../../services/planning/stay-service';
-import { createLengthFormat, TRUE_BEARING_FORMAT } from '../../ui/fields/number-formats';
+import { createBearingFormat, createLengthFormat } from '../../ui/fields/number-formats';
 import type { NumberFieldState } from '../../ui/fields/NumberField';
 import { createPositionFormat, NAME_FORMAT } from '../../ui/fields/text-formats';
 import { useField, type Field } from '../../ui/fields/use-field';
@@ -30,6 +30,8 @@ export interface WatchForm {
   };
   /** The anchor's bearing and distance from the boat. */
   readonly offsetFields: { readonly bearingDeg: NumberFieldState; readonly distanceM: NumberFieldState };
+  readonly bearingReference: BearingReference;
+  readonly setBearingReference: (reference: BearingReference) => void;
   /** The form's values, with the stored value in place of an invalid radius. */
   readonly values: Required<Omit<WatchChanges, 'lat' | 'lon' | 'notes'>>;
   readonly suggestedRadii: { readonly baseM: number; readonly withAllowanceM: number } | null;
@@ -70,13 +72,18 @@ export function useWatchForm(watch: AnchorWatch | null, preset: AnchorPreset | u
   };
   const isDepthInherited = fields.depthM.value === (watch?.depthM ?? null) || (preset && !fields.depthM.isEdited);
   const sounding = useSounding(fields.depthM.value);
+  const [bearingReference, setBearingReference] = useState<BearingReference>('true');
   return {
     fields,
+    bearingReference,
+    setBearingReference,
     newSounding: isDepthInherited ? undefined : sounding,
     suggestedRadii,
     depthHint: sounder && !knownDepthM && !fields.depthM.isEdited ? sounder.hint : 'From waterline',
     offsetFields: {
-      bearingDeg: useField(TRUE_BEARING_FORMAT, { requiredMessage: 'Enter the bearing from the boat to the anchor.' }),
+      bearingDeg: useField(createBearingFormat(bearingReference), {
+        requiredMessage: 'Enter the bearing from the boat to the anchor.',
+      }),
       distanceM: useField(createLengthFormat(units, rangeOptions), {
         requiredMessage: 'Enter how far away the anchor is.',
       }),

@@ -11,6 +11,7 @@ import {
   parseScopeRatio,
   parseSpeedKn,
   roundNumber,
+  type BearingReference,
   type LengthUnit,
 } from '@skipper/geo';
 import * as v from 'valibot';
@@ -131,14 +132,18 @@ export const SCOPE_RATIO_FORMAT = createNumberFormat({
   step: 0.5,
 });
 
-export const TRUE_BEARING_FORMAT: NumberFormat = {
-  unit: '°T',
-  parseInput({ text }) {
-    const { bearingDeg, reference } = parseBearing(text);
-    if (reference !== 'true') throw new InputError('That is a magnetic bearing. Enter a true one.');
-    return bearingDeg;
-  },
-  formatValue: (bearingDeg) => ({ text: formatBearingDigits(bearingDeg) }),
-  computeNextValue: (bearingDeg, direction) =>
-    normalizeBearingDeg(Math.round(bearingDeg ?? 0) + direction * BEARING_STEP_DEG),
-};
+export function createBearingFormat(expectedReference: BearingReference): NumberFormat {
+  return {
+    unit: expectedReference === 'true' ? '°T' : '°M',
+    parseInput({ text }) {
+      const { bearingDeg, reference } = parseBearing(text, expectedReference);
+      if (reference === expectedReference) return bearingDeg;
+      throw new InputError(
+        `That is a ${reference} bearing. Switch to ${reference}, or enter a ${expectedReference} one.`,
+      );
+    },
+    formatValue: (bearingDeg) => ({ text: formatBearingDigits(bearingDeg) }),
+    computeNextValue: (bearingDeg, direction) =>
+      normalizeBearingDeg(Math.round(bearingDeg ?? 0) + direction * BEARING_STEP_DEG),
+  };
+}
