@@ -34,7 +34,11 @@ export function OpenFileScreen(): ReactNode {
         />
       )}
       {value && !route && (
-        <Banner tone="warning" title="This is not a GPX or GRIB file" message="Nothing was imported." />
+        <Banner
+          tone="warning"
+          title="This is not a GPX file, a GRIB file or a backup"
+          message="Nothing was imported."
+        />
       )}
     </Screen>
   );

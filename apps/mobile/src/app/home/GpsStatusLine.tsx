@@ -24,7 +24,7 @@ export function GpsStatusLine(): ReactNode {
   const units = useUnits();
   const requestLocation = useLocationRequest();
   if (!isPermitted) {
-    const detail = 'So that MOB has a position before you need it';
+    const detail = 'So that a position is ready if someone falls overboard';
     return <ListRow icon={LocateOff} title="Allow location" detail={detail} onPress={requestLocation} />;
   }
   const currentFix = fix && isFixCurrent(fix, now) ? fix : null;
