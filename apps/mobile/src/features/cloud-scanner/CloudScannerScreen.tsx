@@ -6,7 +6,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
 import { PictureFrame } from '../../components/logbook/Picture';
-import { useLocationRequest } from '../../components/logbook/use-location-request';
+import { useLocationRequestOnMount } from '../../components/logbook/use-location-request-on-mount';
 import { Screen } from '../../components/screen/Screen';
 import { useAction } from '../../hooks/use-action';
 import { useIsPremium } from '../../hooks/use-premium';
@@ -27,7 +27,7 @@ export function CloudScannerScreen(): ReactNode {
   const isPremium = useIsPremium();
   const nowMs = useNow(MINUTE_MS).timeMs;
   const { runAction, isRunning, errorMessage } = useAction('That didn’t work. The phone’s storage may be full.');
-  useLocationRequest();
+  useLocationRequestOnMount();
   const interpretation = scan?.interpretation;
   const unsavedEntry =
     interpretation?.outcome === 'sky' && scan && !scan.isSaved

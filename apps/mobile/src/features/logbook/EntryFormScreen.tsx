@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { LowStorageBanner } from '../../components/logbook/LowStorageBanner';
 import { useEntry } from '../../components/logbook/use-entry';
-import { useLocationRequest } from '../../components/logbook/use-location-request';
+import { useLocationRequestOnMount } from '../../components/logbook/use-location-request-on-mount';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenBody } from '../../components/screen/ScreenBody';
 import { useAction } from '../../hooks/use-action';
@@ -132,7 +132,7 @@ export function EntryFormScreen(): ReactNode {
   const entry = useEntry(draftId);
   const drafts = useLiveQuery(useMemo(() => entryEditor.queryDrafts(), [entryEditor]));
   const isNew = draftId === NEW_ENTRY_DRAFT_ID;
-  useLocationRequest(isNew);
+  useLocationRequestOnMount(isNew);
   return (
     <Screen title={isNew ? 'New entry' : 'Edit entry'} subtitle={entry.value?.title} hasOwnScrolling>
       {!isNew && entry.hasFailed ? (

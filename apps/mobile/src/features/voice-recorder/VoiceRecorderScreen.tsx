@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { LoadFailureBanner } from '../../components/LoadFailureBanner';
 import { LowStorageBanner } from '../../components/logbook/LowStorageBanner';
 import { Waveform } from '../../components/logbook/Waveform';
-import { useLocationRequest } from '../../components/logbook/use-location-request';
+import { useLocationRequestOnMount } from '../../components/logbook/use-location-request-on-mount';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollingContent } from '../../components/screen/ScreenBody';
 import { ScreenList } from '../../components/screen/ScreenList';
@@ -117,7 +117,7 @@ export function VoiceRecorderScreen(): ReactNode {
   const { runAction, errorMessage } = useAction(
     'That didn’t work. Another app may be using the microphone, or the storage may be full.',
   );
-  useLocationRequest();
+  useLocationRequestOnMount();
   const phase = useStore(store, (state) => state.phase);
   const stopCause = useStore(store, (state) => state.stopCause);
   const { action, ...buttonProps } = {
