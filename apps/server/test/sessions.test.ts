@@ -48,9 +48,9 @@ test('a receiver reads the boat, with ages on the server clock', async () => {
   expect(session.lastFix.ageMs).toBeGreaterThanOrEqual(session.updateAgeMs + 100_000);
 });
 
-test('only the owner writes, and a stranger cannot tell the code from an unknown one', async () => {
+test('only the owner writes, and an unpaired phone cannot tell the code from an unknown one', async () => {
   const { boat, receiver, params } = await createWatch(server);
-  const stranger = await createPremiumPhone(server);
+  const unpairedPhone = await createPremiumPhone(server);
   const [{ id: receiverId }] = (await boat.callApi('getSession', { params })).receivers;
   const ownerRequests = {
     postFix: { params, body: DRAGGING_FIX },
@@ -62,14 +62,14 @@ test('only the owner writes, and a stranger cannot tell the code from an unknown
   for (const [name, request] of Object.entries(ownerRequests)) {
     expect((await receiver.sendRequest(name, request)).errorCode, name).toBe('not_owner');
   }
-  const { body: unknownCodeError } = await stranger.sendRequest('getSession', { params: { code: '000000' } });
+  const { body: unknownCodeError } = await unpairedPhone.sendRequest('getSession', { params: { code: '000000' } });
   expect(unknownCodeError.code).toBe('session_not_found');
   for (const [name, request] of Object.entries({
     ...ownerRequests,
     getSession: { params },
     sendTestAlert: { params },
   })) {
-    expect((await stranger.sendRequest(name, request)).body, name).toEqual(unknownCodeError);
+    expect((await unpairedPhone.sendRequest(name, request)).body, name).toEqual(unknownCodeError);
   }
   expect((await boat.sendRequest('joinSession', { params })).errorCode).toBe('own_session');
   expect(await readPushes(receiver)).toEqual([]);

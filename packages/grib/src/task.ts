@@ -1,3 +1,4 @@
+import { clampNumber } from '@skipper/geo';
 import { GribError } from './errors';
 
 /** Work between two yields. One unit is the cost of unpacking one value, about 0.3 µs on Hermes. */
@@ -36,7 +37,7 @@ export async function runTask<Result>(
         sliceWorkUnitCount += workUnitCount;
         if (sliceWorkUnitCount < WORK_UNITS_PER_SLICE) return;
         sliceWorkUnitCount = 0;
-        reportedFraction = Math.min(1, Math.max(reportedFraction, start + span * fraction));
+        reportedFraction = clampNumber(start + span * fraction, reportedFraction, 1);
         onProgress?.(reportedFraction);
         await yieldControl?.();
         throwIfCancelled();

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, roundNumber, type TimeRange } from '@skipper/geo';
+import { clampNumber, DAY_MS, MINUTE_MS, roundNumber, type TimeRange } from '@skipper/geo';
 import {
   assertValidRange,
   createCurveGrid,
@@ -79,9 +79,7 @@ function clampBetweenSlacks(events: readonly CurrentEvent[]): CurrentEvent[] {
   return events.flatMap((event, index) => {
     if (event.type === 'slack') return event;
     const [earliestMs, latestMs] = [findBoundMs(index, -1), findBoundMs(index, 1)];
-    return earliestMs > latestMs
-      ? []
-      : { ...event, timestampMs: Math.min(Math.max(event.timestampMs, earliestMs), latestMs) };
+    return earliestMs > latestMs ? [] : { ...event, timestampMs: clampNumber(event.timestampMs, earliestMs, latestMs) };
   });
 }
 

@@ -10,7 +10,7 @@ interface PushPage {
   readonly pushes: readonly { title: string; body: string; data: PushData }[];
 }
 
-const waitFor = (delayMs: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, delayMs));
+const waitForDelay = (delayMs: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, delayMs));
 
 /** Stands in for FCM and APNs, in real time. Pushes wait on the development server while the phone is offline. */
 export function startPushDelivery({ hardware, host, state }: SimulatedPhone): Unsubscribe {
@@ -19,7 +19,7 @@ export function startPushDelivery({ hardware, host, state }: SimulatedPhone): Un
   async function fetchPushes(): Promise<void> {
     const { deviceToken, isOnline, pushCursor: cursor, secrets } = state.getState();
     // A phone with no account has no token on the server.
-    if (!isOnline || Object.keys(secrets).length === 0) return waitFor(IDLE_DELAY_MS);
+    if (!isOnline || Object.keys(secrets).length === 0) return waitForDelay(IDLE_DELAY_MS);
     const url = `${host.serverUrl}/dev/pushes?${new URLSearchParams({ deviceToken, cursor })}`;
     const page = (await (await fetch(url, { signal: controller.signal })).json()) as PushPage;
     if (!state.getState().isOnline) return;
@@ -31,7 +31,7 @@ export function startPushDelivery({ hardware, host, state }: SimulatedPhone): Un
   }
 
   void (async () => {
-    while (!controller.signal.aborted) await fetchPushes().catch(() => waitFor(RETRY_DELAY_MS));
+    while (!controller.signal.aborted) await fetchPushes().catch(() => waitForDelay(RETRY_DELAY_MS));
   })();
   return () => controller.abort();
 }

@@ -1,4 +1,4 @@
-import { formatClockTime, formatStopwatch, METERS_PER_NM, NM_PER_DISTANCE_UNIT } from '@skipper/geo';
+import { escapeElementText, formatClockTime, formatStopwatch, METERS_PER_NM, NM_PER_DISTANCE_UNIT } from '@skipper/geo';
 import { fromByteArray } from 'base64-js';
 import { tickStep } from 'd3-array';
 import { formatDateTime } from '../../format/date-time';
@@ -41,13 +41,9 @@ td p { white-space: pre-wrap }
 td:last-child { padding-right: 0; font-size: 9pt }
 img { display: block; max-width: 80mm; max-height: 60mm; margin-top: 1.5mm; border-radius: 1.5mm }`;
 
-function escapeHtml(text: string): string {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
-}
-
 /** The only way that text enters the document. Empty text gives no element. */
 function formatElement(tagName: string, text: string | null): string {
-  return text ? `<${tagName} dir="auto">${escapeHtml(text)}</${tagName}>` : '';
+  return text ? `<${tagName} dir="auto">${escapeElementText(text)}</${tagName}>` : '';
 }
 
 function formatTrackSvg(outline: TrackSegments, units: UnitFormatter): string {
@@ -116,7 +112,7 @@ export function formatVoyageHtml(
   ];
   const dayTables = groupByDay(rows, ({ day }) => day).map(
     ({ day, items: dayRows }) => `<table><col style="width:15mm"><col><col style="width:58mm">
-<thead><tr><th colspan="3">${escapeHtml(day)}</th></tr></thead><tbody>${dayRows.map(({ html }) => html).join('')}</tbody></table>`,
+<thead><tr><th colspan="3">${escapeElementText(day)}</th></tr></thead><tbody>${dayRows.map(({ html }) => html).join('')}</tbody></table>`,
   );
   return `<!doctype html><html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">

@@ -1,4 +1,4 @@
-import { computeBearingDeg, computeDistanceM, projectToLocalPlane, type Position } from '@skipper/geo';
+import { clampNumber, computeBearingDeg, computeDistanceM, projectToLocalPlane, type Position } from '@skipper/geo';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Circle, G, Line, Path } from 'react-native-svg';
@@ -32,7 +32,7 @@ export interface AnchorPlotData {
 /** Returns the range to show. Only a confirmed drag widens it, in steps, so one wild fix does not change the scale. */
 export function computePlotRangeM({ anchor, radiusM, state, boat }: AnchorPlotData): number {
   const distanceInRadii = state === 'dragging' && boat ? computeDistanceM(anchor, boat) / radiusM : 1;
-  return radiusM * Math.min(Math.max(1, Math.ceil(distanceInRadii * 4) / 4), MAXIMUM_RANGE_IN_RADII);
+  return radiusM * clampNumber(Math.ceil(distanceInRadii * 4) / 4, 1, MAXIMUM_RANGE_IN_RADII);
 }
 
 export function AnchorSymbol({ color }: { color: ColorName }): ReactNode {

@@ -1,3 +1,4 @@
+import { clampNumber } from '@skipper/geo';
 import { createContext, useContext } from 'react';
 import palettes from './palettes.json';
 
@@ -33,7 +34,7 @@ export function createTheme(name: ThemeName, systemFontScale: number): Theme {
     isNight: name === 'night',
     colors: palettes.colors[name],
     windColors: palettes.windScale[name],
-    fontScale: Math.min(Math.max(systemFontScale, 1), MAXIMUM_FONT_SCALE),
+    fontScale: clampNumber(systemFontScale, 1, MAXIMUM_FONT_SCALE),
   };
 }
 
