@@ -12,7 +12,9 @@ async function startWatchAlarm() {
 }
 
 test.each(
-  ['background', 'terminated'].flatMap((appState) => [0, HOUR_MS, -HOUR_MS].map((offsetMs) => [appState, offsetMs])),
+  ['background', 'terminated'].flatMap((appState) =>
+    [0, -1500, HOUR_MS, -HOUR_MS].map((offsetMs) => [appState, offsetMs]),
+  ),
 )(
   'it rings at 20 min and escalates at 21 min when %s, after a clock change of %d ms',
   async (appState, wallClockOffsetMs) => {

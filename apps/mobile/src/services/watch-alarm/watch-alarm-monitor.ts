@@ -13,7 +13,7 @@ export const MAXIMUM_INTERVAL_MIN = 60;
 const ESCALATION_DELAY_MS = MINUTE_MS;
 /** Shortly before this process rings a stage itself, it withdraws that stage's scheduled notification. */
 const HANDOVER_MS = 2 * SECOND_MS;
-const CLOCK_CHANGE_THRESHOLD_MS = 2 * SECOND_MS;
+const CLOCK_CHANGE_THRESHOLD_MS = SECOND_MS / 2;
 
 const RINGING_ALARM: AlarmDefinition = {
   id: 'watch-alarm/ringing',
